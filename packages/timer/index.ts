@@ -1,0 +1,3 @@
+export * from "./cue-timeline";
+export * from "./intervals";
+export * from "./session";
