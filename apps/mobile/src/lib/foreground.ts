@@ -1,0 +1,8 @@
+import { AppState } from "react-native";
+
+/** iOS's `inactive` counts: the app still runs and still decides what a notification shows. */
+export const isInForeground = (): boolean => AppState.currentState !== "background";
+
+export function watchForeground(listener: (isForeground: boolean) => void): void {
+  AppState.addEventListener("change", (status) => listener(status !== "background"));
+}
