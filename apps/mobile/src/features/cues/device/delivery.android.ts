@@ -1,0 +1,69 @@
+import type { Signal } from "@couch-10k/timer";
+import {
+  AndroidImportance,
+  AndroidNotificationVisibility,
+  SchedulableTriggerInputTypes,
+  setNotificationChannelAsync,
+} from "expo-notifications";
+
+import type { NotificationSound } from "../domain/ports";
+import type { Delivery } from "./delivery";
+
+const SIGNALS: Record<Signal, { name: string; vibration: number[] }> = {
+  run: { name: "Run", vibration: [0, 150, 80, 150, 80, 150, 80, 150] },
+  walk: { name: "Walk", vibration: [0, 600, 300, 600] },
+  finish: { name: "Finish", vibration: [0, 150, 80, 150, 80, 1000] },
+};
+
+interface Channel {
+  readonly id: string;
+  readonly name: string;
+  readonly sound: string | null;
+  readonly vibration: number[] | undefined;
+}
+
+/** A channel's sound and vibration are fixed once it is made: to change them, change its id. */
+function channelOf({ alert, signal }: NotificationSound): Channel {
+  const { name, vibration } = SIGNALS[signal];
+  const id = `${signal}-${alert}`;
+  switch (alert) {
+    case "tone":
+      return { id, name: `${name} cue`, sound: `${signal}.wav`, vibration };
+    case "vibration":
+      return { id, name: `${name} cue, vibration only`, sound: null, vibration };
+    case "quiet":
+      return { id: alert, name: "Cues that the app plays", sound: null, vibration: undefined };
+  }
+}
+
+const CHANNELS: Channel[] = [
+  channelOf({ alert: "quiet", signal: "run" }),
+  ...(Object.keys(SIGNALS) as Signal[]).flatMap((signal) => [
+    channelOf({ alert: "tone", signal }),
+    channelOf({ alert: "vibration", signal }),
+  ]),
+];
+
+export const prepareDelivery = (): Promise<unknown> =>
+  Promise.all(
+    CHANNELS.map(({ id, name, sound, vibration }) =>
+      setNotificationChannelAsync(id, {
+        name,
+        sound,
+        vibrationPattern: vibration,
+        enableVibrate: vibration !== undefined,
+        importance: AndroidImportance.HIGH,
+        lockscreenVisibility: AndroidNotificationVisibility.PUBLIC,
+      }),
+    ),
+  );
+
+export function deliveryOf(fireAtMs: number, sound: NotificationSound): Delivery {
+  const channel = channelOf(sound);
+  return {
+    // Content with neither a sound nor a vibration is silenced, whatever its channel says.
+    content: { sound: channel.sound ?? false, vibrate: channel.vibration },
+    // An interval trigger would drop the milliseconds.
+    trigger: { type: SchedulableTriggerInputTypes.DATE, date: fireAtMs, channelId: channel.id },
+  };
+}
