@@ -1,0 +1,72 @@
+import {
+  CommonActions,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { memo, type ReactElement, useEffect, useState } from "react";
+
+import { useOverlay } from "@/src/components/overlay";
+import type { ScreenRequest } from "@/src/store/state";
+import { useTrainer } from "@/src/store/trainer-context";
+import { useColors } from "@/src/theme/colors";
+
+import type { Routes } from "./routes";
+import { ProgrammeScreen } from "./screens/programme-screen";
+import { SettingsScreen } from "./screens/settings-screen";
+import { TimerScreen } from "./screens/timer-screen";
+import { WorkoutDetailScreen } from "./screens/workout-detail-screen";
+
+const Stack = createNativeStackNavigator<Routes>();
+
+export const Navigator = memo(function Navigator(): ReactElement {
+  const { state } = useTrainer();
+  const navigation = useNavigationContainerRef<Routes>();
+  const show = useOverlay();
+  const colors = useColors();
+  const [initialState] = useState(() => {
+    const { session, progress } = state.getState();
+    const programme = { name: "Programme", params: { week: progress.currentWeek } };
+    return { routes: session ? [programme, { name: "Timer" }] : [programme] };
+  });
+
+  useEffect(() => {
+    // The Programme stays at the bottom of the stack, so that Back from the Timer leads to it.
+    function open(request: ScreenRequest): void {
+      if (request.name === "Programme") {
+        navigation.navigate("Programme", { week: request.week }, { pop: true });
+      } else if (navigation.getCurrentRoute()?.name !== "Timer") {
+        navigation.dispatch(({ routes, ...stack }) =>
+          CommonActions.reset({
+            ...stack,
+            index: 1,
+            routes: [...routes.slice(0, 1), { name: "Timer" }],
+          }),
+        );
+      }
+    }
+
+    return state.subscribe(({ screenRequest, session }, previous) => {
+      if (screenRequest && screenRequest !== previous.screenRequest) open(screenRequest);
+      if (session?.state === "finished") show(null);
+    });
+  }, [state, navigation, show]);
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      initialState={initialState}
+      onStateChange={() => show(null)}
+      documentTitle={{ enabled: false }}
+      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Programme" component={ProgrammeScreen} />
+        <Stack.Screen name="WorkoutDetail" component={WorkoutDetailScreen} />
+        <Stack.Screen name="Timer" component={TimerScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+});

@@ -1,0 +1,56 @@
+import { type PlanWorkout, workoutAt, workoutTitle } from "@couch-10k/plan";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { AppBar } from "@/src/components/app-bar";
+import { Button } from "@/src/components/button";
+import { Menu } from "@/src/components/menu";
+import { useOverlay } from "@/src/components/overlay";
+import { Footer, Screen } from "@/src/components/screen";
+import { AdArea } from "@/src/features/ads/ad-area";
+import { LiveWorkoutCard } from "@/src/features/programme/components/live-workout-card";
+import { Overview } from "@/src/features/programme/components/overview";
+import { WeekChips } from "@/src/features/programme/components/week-chips";
+import { WeekDays } from "@/src/features/programme/components/week-days";
+import { useTrainerState } from "@/src/store/trainer-context";
+
+import type { ScreenProps } from "../routes";
+
+export function ProgrammeScreen({ navigation, route }: ScreenProps<"Programme">): ReactElement {
+  const current = useTrainerState((state) => workoutAt(state.progress));
+  const show = useOverlay();
+  const { week } = route.params;
+
+  const open = ({ id }: PlanWorkout): void =>
+    navigation.navigate("WorkoutDetail", { workoutId: id });
+  const openMenu = (): void =>
+    show({
+      name: "More options",
+      content: <Menu label="Settings" onPress={() => navigation.navigate("Settings")} />,
+    });
+
+  return (
+    <Screen
+      appBar={<AppBar title="Couch 10K" onMore={openMenu} />}
+      footer={
+        <>
+          <Footer>
+            <Button
+              label={`Continue: ${workoutTitle(current)}`}
+              size="large"
+              onPress={() => open(current)}
+            />
+          </Footer>
+          <AdArea />
+        </>
+      }
+    >
+      <View className="gap-4 py-4">
+        <LiveWorkoutCard />
+        <Overview />
+        <WeekChips selectedWeek={week} onSelect={(next) => navigation.setParams({ week: next })} />
+        <WeekDays week={week} onOpen={open} />
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactElement, ReactNode } from "react";
+import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+interface ScreenProps {
+  appBar: ReactElement;
+  children: ReactNode;
+  /** Stays within the thumb's reach while the rest scrolls. */
+  footer?: ReactNode;
+}
+
+export function Screen({ appBar, children, footer }: ScreenProps): ReactElement {
+  return (
+    <View
+      role="main"
+      className="flex-1 bg-page"
+      style={{ paddingBottom: useSafeAreaInsets().bottom }}
+    >
+      {appBar}
+      <ScrollView tabIndex={0} contentContainerClassName="grow">
+        {children}
+      </ScrollView>
+      {footer}
+    </View>
+  );
+}
+
+export function Footer({ children }: { children: ReactNode }): ReactElement {
+  return <View className="gap-2 border-t border-line px-4 py-3">{children}</View>;
+}

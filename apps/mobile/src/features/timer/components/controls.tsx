@@ -1,0 +1,44 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { Button } from "@/src/components/button";
+import { useAsk } from "@/src/components/dialog";
+import { Footer } from "@/src/components/screen";
+import { useActions } from "@/src/store/trainer-context";
+
+export function Controls({ isPaused }: { isPaused: boolean }): ReactElement {
+  const { pause, resume, resetTimer, discard, markComplete } = useActions();
+  const ask = useAsk();
+
+  const askToReset = (): void =>
+    ask({
+      title: "Reset the timer?",
+      hint: "The workout goes back to 0:00 and waits, paused.",
+      answers: [{ label: "Reset", onPress: resetTimer }],
+    });
+
+  const askToEnd = (): void =>
+    ask({
+      title: "End this workout?",
+      hint: "Mark it as complete to get its checkmark, or discard this attempt.",
+      answers: [
+        { label: "Discard", onPress: discard },
+        { label: "Mark as complete", kind: "text", onPress: markComplete },
+      ],
+    });
+
+  return (
+    <Footer>
+      <Button
+        size="huge"
+        label={isPaused ? "Resume" : "Pause"}
+        icon={isPaused ? "play-arrow" : "pause"}
+        onPress={isPaused ? resume : pause}
+      />
+      <View className="flex-row gap-2">
+        <Button label="Reset" icon="replay" kind="text" onPress={askToReset} className="grow" />
+        <Button label="End" icon="stop" kind="text" onPress={askToEnd} className="grow" />
+      </View>
+    </Footer>
+  );
+}
