@@ -1,7 +1,7 @@
 import isEqual from "fast-deep-equal";
 
 import { readSaved, SAVED_KEYS, type StoredTexts } from "./read-saved";
-import type { Saved, SavedKey } from "./state";
+import { FIRST_LAUNCH, type Saved, type SavedKey } from "./state";
 import type { TrainerStore } from "./trainer-store";
 import { createWriteQueue, type KeyValueStorage, type Write } from "./write-queue";
 
@@ -37,9 +37,12 @@ export async function connectStorage(
   const save = createWriteQueue(storage, () => actions.showToast("Couldn't save progress"));
 
   if (damagedKeys.length > 0) actions.showToast("Some saved data could not be read");
+  // A kill can come between the first checkmark and the first write of a position.
+  const isPositionDerived = !texts.progress && !isEqual(saved.progress, FIRST_LAUNCH.progress);
   void save([
     ...damagedKeys.map((key) => ({ key: `${key}.damaged`, value: texts[key] })),
     ...damagedKeys.map((key) => writeOf(saved, key)),
+    ...(isPositionDerived ? [writeOf(saved, "progress")] : []),
   ]);
 
   state.setState(saved);

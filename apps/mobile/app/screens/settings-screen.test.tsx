@@ -1,0 +1,52 @@
+import { screen } from "@testing-library/react-native";
+
+import { version } from "@/package.json";
+import { phone } from "@/test/phone/phone";
+import {
+  closeApp,
+  onPhone,
+  openApp,
+  openSettings,
+  startNextWorkout,
+  tap,
+  type,
+} from "@/test/runner";
+
+test("the switches are remembered, and About gives the version", async () => {
+  await openApp();
+  await openSettings();
+  await tap("Sound cues", "switch");
+  closeApp();
+  await openApp();
+  await openSettings();
+  expect(screen.getByRole("switch", { name: "Sound cues" })).not.toBeChecked();
+  expect(screen.getByRole("switch", { name: "Voice prompts" })).toBeChecked();
+  expect(screen.getByText(`Couch 10K, version ${version}`)).toBeOnTheScreen();
+});
+
+test("the notification status leads to system settings, and is fresh on return", async () => {
+  phone.notifications.permission = "denied";
+  await openApp();
+  await openSettings();
+  expect(screen.getByText(/^Not allowed\./)).toBeOnTheScreen();
+  await tap("Open system settings");
+  expect(phone.pagesOpened).toEqual(["system settings"]);
+  await onPhone(phone.lock);
+  phone.notifications.permission = "granted";
+  await onPhone(phone.unlock);
+  expect(screen.getByText(/^Allowed\./)).toBeOnTheScreen();
+});
+
+test("Reset all removes a live workout and its cues", async () => {
+  await openApp();
+  await startNextWorkout();
+  await tap("Back");
+  await openSettings();
+  await tap("Reset all progress");
+  await type("Type RESET to confirm", "RESET");
+  await tap("Reset");
+  expect(screen.queryByRole("button", { name: /^Return to workout/ })).toBeNull();
+  expect(phone.storage.read("session")).toBeNull();
+  expect(phone.notifications.pending.size).toBe(0);
+  expect(phone.audio.playing).not.toContain("heartbeat");
+});

@@ -1,0 +1,181 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
+
+import { MINUTE, SECOND } from "@/test/launch";
+import { phone } from "@/test/phone/phone";
+import { IS_ANDROID } from "@/test/phone/system";
+import {
+  closeApp,
+  onPhone,
+  openApp,
+  showScreens,
+  startNextWorkout,
+  tap,
+  wait,
+} from "@/test/runner";
+
+const countdown = () => screen.queryByRole("timer");
+const heading = (name) => screen.queryByRole("heading", { name });
+const banner = () => screen.queryByText(/^Background cues are off/);
+
+async function runFor(ms) {
+  const trainer = await openApp();
+  await startNextWorkout();
+  await wait(ms);
+  return trainer;
+}
+
+test("the countdown rounds up and elapsed time down, and both change on the second", async () => {
+  await runFor(999);
+  expect(countdown()).toHaveTextContent("5:00");
+  await wait(1);
+  expect(countdown()).toHaveTextContent("4:59");
+  for (const text of ["Elapsed 0:01", "Remaining 29:59", "Next: Run 1:00"]) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+});
+
+test("a second tap on Skip or Pause within 400 ms is ignored", async () => {
+  await runFor(SECOND);
+  await tap("Skip interval");
+  await tap("Pause");
+  await wait(399);
+  await tap("Skip interval");
+  await tap("Resume");
+  expect([heading("Run"), screen.queryByText("Paused")]).not.toContain(null);
+  await wait(1);
+  await tap("Skip interval");
+  await tap("Resume");
+  expect(heading("Walk")).toBeOnTheScreen();
+  expect(screen.queryByText("Paused")).toBeNull();
+});
+
+test("Reset asks first, then waits at zero with no notification pending", async () => {
+  await runFor(MINUTE);
+  await tap("Reset");
+  await tap("Cancel");
+  expect(countdown()).toHaveTextContent("4:00");
+  await tap("Reset");
+  await onPhone(() => fireEvent.press(screen.getAllByRole("button", { name: "Reset" }).at(-1)));
+  await wait(MINUTE);
+  expect(countdown()).toHaveTextContent("5:00");
+  expect(screen.getByRole("button", { name: "Resume" })).toBeOnTheScreen();
+  expect(phone.leftovers).toEqual([]);
+});
+
+test.each([
+  ["Discard", null],
+  [
+    "Mark as complete",
+    { w01d1: expect.objectContaining({ markedManually: true, elapsedSec: 60 }) },
+  ],
+])("End, then %s", async (answer, completions) => {
+  await runFor(MINUTE);
+  await tap("End");
+  await tap(answer);
+  if (completions) await tap("Done");
+  expect(screen.getByRole("button", { name: /^Continue/ })).toBeOnTheScreen();
+  expect(phone.storage.read("completions")).toEqual(completions);
+  expect([phone.storage.read("session"), phone.leftovers]).toEqual([null, []]);
+});
+
+test("the End dialog gives way to the summary when time runs out", async () => {
+  await runFor(30 * MINUTE - SECOND);
+  await tap("End");
+  await wait(SECOND);
+  expect(heading("Workout complete")).toBeOnTheScreen();
+  await tap("Done");
+  expect(heading("End this workout?")).toBeNull();
+});
+
+test("Android's Back closes a dialog first", async () => {
+  await runFor(SECOND);
+  await tap("End");
+  await onPhone(() => fireEvent(heading("End this workout?"), "requestClose"));
+  expect(heading("End this workout?")).toBeNull();
+  expect(countdown()).toBeOnTheScreen();
+});
+
+test.each([
+  ["the live workout card", () => tap("Return to workout, Week 1 · Day 1")],
+  ["its own Start", startNextWorkout],
+  ["a return to the app", () => onPhone(phone.lock).then(() => onPhone(phone.unlock))],
+  ["a tap on a notification", () => onPhone(() => phone.tapNotification())],
+])("leaving keeps the workout running, and %s leads back", async (_, goBack) => {
+  await runFor(MINUTE);
+  expect(phone.keepAwakeCount).toBe(1);
+  await tap("Back");
+  expect([countdown(), phone.keepAwakeCount]).toEqual([null, 0]);
+  await wait(MINUTE);
+  await goBack();
+  expect(countdown()).toHaveTextContent("3:00");
+  expect(phone.noticed("tone")).toEqual(["walk"]);
+});
+
+test("starting another workout asks before it discards the running one", async () => {
+  await runFor(MINUTE);
+  await tap("Back");
+  await tap(/^Day 2/);
+  await tap("Start");
+  expect(heading("Discard the running workout?")).toBeOnTheScreen();
+  await tap("Cancel");
+  expect(phone.storage.read("session").workoutId).toBe("w01d1");
+  await tap("Start");
+  await tap("Discard");
+  expect(heading("Week 1 · Day 2")).toBeOnTheScreen();
+  expect(countdown()).toHaveTextContent("5:00");
+  expect(phone.notifications.pending.size).toBe(18);
+});
+
+test("remounting in mid-run keeps the time and repeats no cue", async () => {
+  const trainer = await runFor(5 * MINUTE - SECOND);
+  screen.unmount();
+  await wait(2 * SECOND);
+  await showScreens(trainer);
+  await wait(SECOND);
+  expect(countdown()).toHaveTextContent("0:58");
+  expect(phone.noticed("tone")).toEqual(["walk", "run"]);
+});
+
+test("a workout that ended overnight is ticked once, dated at its end, and summed up once", async () => {
+  await runFor(MINUTE);
+  closeApp();
+  await wait(14 * 60 * MINUTE);
+  await openApp();
+  await tap("Done");
+  closeApp();
+  await openApp();
+  expect(heading("Workout complete")).toBeNull();
+  expect(Object.values(phone.storage.read("completions"))).toMatchObject([
+    { workoutId: "w01d1", completedAt: "2027-01-06T07:30:00.000Z", elapsedSec: 1800 },
+  ]);
+});
+
+test("the banner shows while scheduling fails or permission is gone, and the workout goes on", async () => {
+  async function comeBackAfter(change) {
+    await onPhone(phone.lock);
+    Object.assign(phone.notifications, change);
+    await onPhone(phone.unlock);
+  }
+  phone.notifications.failing = "schedule";
+  await runFor(SECOND);
+  expect(banner()).toBeOnTheScreen();
+  expect(countdown()).toHaveTextContent("4:59");
+  await comeBackAfter({ failing: null });
+  expect(banner()).toBeNull();
+  await comeBackAfter({ permission: "denied" });
+  expect(banner()).toBeOnTheScreen();
+  await comeBackAfter({ permission: "granted" });
+  expect([banner(), phone.notifications.pending.size]).toEqual([null, 18]);
+});
+
+test("a screen reader hears each change of interval and no ticks", async () => {
+  AccessibilityInfo.announceForAccessibility.mockClear();
+  await runFor(5 * MINUTE);
+  await wait(30 * SECOND);
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls.flat()).toEqual(
+    IS_ANDROID ? [] : ["Warm-up walk 5:00", "Run 1:00"],
+  );
+  const live = screen.root.findAll(({ type, props }) => type === "Text" && props["aria-live"]);
+  expect(live).toEqual([heading("Run")]);
+});

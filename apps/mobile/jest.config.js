@@ -1,0 +1,28 @@
+const UNTRANSPILED = [
+  "(jest-)?react-native",
+  "@react-native",
+  "@react-navigation",
+  "standard-navigation",
+  "@?expo",
+  "nativewind",
+  "uuid",
+];
+
+const onPhone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ["<rootDir>/{app,plugins,src,test}/**/*.test.{ts,tsx}"],
+  transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join("|")})`],
+  moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+  setupFiles: ["react-native-gesture-handler/jestSetup"],
+  setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    { displayName: "packages", roots: ["<rootDir>/../../packages"] },
+    onPhone("ios"),
+    onPhone("android"),
+  ],
+};

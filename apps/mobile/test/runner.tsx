@@ -1,0 +1,72 @@
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { StyleSheet } from "react-native";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+
+import { Root } from "@/app/root";
+import type { Trainer } from "@/src/store/trainer-context";
+
+import { launch } from "./launch";
+import { phone } from "./phone/phone";
+
+type Name = string | RegExp;
+
+/** Does something to the phone, then lets the screens follow. */
+export const onPhone = async (action: () => unknown): Promise<void> =>
+  act(async () => {
+    action();
+    await phone.pass(0);
+  });
+
+export const wait = (ms: number): Promise<void> => act(() => phone.pass(ms));
+
+export async function showScreens(trainer: Trainer): Promise<void> {
+  render(<Root trainer={trainer} />);
+  await wait(0);
+}
+
+export async function openApp(): Promise<Trainer> {
+  const trainer = await launch();
+  await showScreens(trainer);
+  return trainer;
+}
+
+export function closeApp(): void {
+  screen.unmount();
+  phone.kill();
+}
+
+/** Takes no time, so that a test's clock moves only when the test says so. */
+export async function tap(name: Name, role = "button"): Promise<void> {
+  await onPhone(() => fireEvent.press(screen.getByRole(role, { name })));
+}
+
+export async function longPress(name: Name, role = "button"): Promise<void> {
+  const label = screen.getByRole(role, { name }).props.accessibilityLabel;
+  await onPhone(() => fireGestureHandler(getByGestureTestId(label)));
+}
+
+export const type = (label: string, text: string): Promise<void> =>
+  onPhone(() => fireEvent.changeText(screen.getByLabelText(label), text));
+
+export async function openSettings(): Promise<void> {
+  await tap("More options");
+  await tap("Settings", "menuitem");
+}
+
+export async function startNextWorkout(): Promise<void> {
+  await tap(/^Continue/);
+  await tap("Start");
+}
+
+export async function skipToTheEnd(): Promise<void> {
+  while (!screen.queryByRole("heading", { name: "Workout complete" })) {
+    await wait(500);
+    await tap("Skip interval");
+  }
+}
+
+/** The colour of the nearest thing behind an element that has one. */
+export function colourBehind(element: ReturnType<typeof screen.getByRole> | null): unknown {
+  if (!element) return undefined;
+  return StyleSheet.flatten(element.props.style)?.backgroundColor ?? colourBehind(element.parent);
+}
