@@ -28,14 +28,14 @@ async function play(steps) {
   const kills = [];
   const tapTones = new Set();
 
-  function noteRun() {
+  function noteRun(from = performance.now()) {
     const { session } = trainer.state.getState();
     const zero =
       performance.now() - (Date.now() - session?.startedAt - session?.accumulatedPausedMs);
     const open = runs.find(({ to }) => to === Infinity);
     if (session?.state === "running" && open?.zero === zero) return;
-    if (open) open.to = performance.now();
-    if (session?.state === "running") runs.push({ zero, from: performance.now(), to: Infinity });
+    if (open) open.to = from;
+    if (session?.state === "running") runs.push({ zero, from, to: Infinity });
   }
 
   async function perform(action) {
@@ -46,7 +46,9 @@ async function play(steps) {
       return phone.kill();
     }
     if (!phone.system.process) {
+      const launchedAt = performance.now();
       trainer = await launch();
+      noteRun(launchedAt);
       kills.forEach((kill) => (kill.to = Math.min(kill.to, performance.now())));
     }
     phone.unlock();

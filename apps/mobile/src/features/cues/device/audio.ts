@@ -53,16 +53,20 @@ function createClip(source: number): Clip {
 function createTone(source: number): () => void {
   const { player, play } = createClip(source);
   let deadline = 0;
+  let isRewinding = false;
   // Rewinding afterwards keeps the wait for a seek out of the next cue.
   player.addListener("playbackStatusUpdate", ({ playing, currentTime, error }) => {
     const isOver = playing ? performance.now() > deadline : currentTime > 0 && !error;
     if (!isOver) return;
     // Without the pause, Android would play the tone again from the start.
     player.pause();
-    void player.seekTo(0);
+    isRewinding = true;
+    void player.seekTo(0).finally(() => (isRewinding = false));
   });
   return () => {
     deadline = performance.now() + TONE_DEADLINE_MS;
+    // Left to wait for a slow seek, the tone could come after a Pause.
+    if (isRewinding) player.replace(source);
     play();
   };
 }

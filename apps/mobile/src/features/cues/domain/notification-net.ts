@@ -34,16 +34,17 @@ export function createNotificationNet(
   // At launch the system may hold notifications from an earlier process, or may have lost them.
   let isSweepDue = true;
 
+  // Both dismiss last, since one can fire until it is cancelled, and neither waits for that.
   async function sweep(): Promise<void> {
-    await Promise.allSettled([notifications.cancelAll(), notifications.dismissAll()]);
+    await Promise.allSettled([notifications.cancelAll()]);
+    void Promise.allSettled([notifications.dismissAll()]);
     entries.clear();
     isSweepDue = false;
   }
 
   async function withdraw(ids: readonly string[]): Promise<void> {
-    const calls = [notifications.cancel(ids), notifications.dismiss(ids)] as const;
-    const [cancelled] = await Promise.allSettled(calls);
-    isSweepDue = cancelled.status === "rejected";
+    await notifications.cancel(ids).catch(() => (isSweepDue = true));
+    void Promise.allSettled([notifications.dismiss(ids)]);
     ids.forEach((id) => entries.delete(id));
   }
 
