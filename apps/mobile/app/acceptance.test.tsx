@@ -1,7 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
 import palette from "@/src/theme/palette.json";
-import { completionsOf, MINUTE, SECOND } from "@/test/launch";
+import { completionsOf } from "@/test/fixtures/completions";
+import { MINUTE, SECOND } from "@/test/launch";
 import { phone } from "@/test/phone/phone";
 import {
   colourBehind,

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { ALL_IDS, completionsOf, SECOND } from "@/test/launch";
+import { ALL_IDS, completionsOf } from "@/test/fixtures/completions";
+import { SECOND } from "@/test/launch";
 import { phone } from "@/test/phone/phone";
 import {
   longPress,

@@ -1,7 +1,8 @@
 import { workoutsOfWeek } from "@couch-10k/plan";
 
 import released from "@/test/fixtures/stored-1.0.0.json";
-import { completionsOf, launch, launchAndStart, MINUTE, SECOND } from "@/test/launch";
+import { completionsOf } from "@/test/fixtures/completions";
+import { launch, launchAndStart, MINUTE, SECOND } from "@/test/launch";
 import { phone } from "@/test/phone/phone";
 
 const KEYS = ["completions", "progress", "settings", "session"];

@@ -2,7 +2,8 @@ import { elapsedMs } from "@couch-10k/timer";
 import { totalSeconds, workoutById, workoutsOfWeek } from "@couch-10k/plan";
 import * as fc from "fast-check";
 
-import { ALL_IDS, launch, MINUTE } from "@/test/launch";
+import { ALL_IDS } from "@/test/fixtures/completions";
+import { launch, MINUTE } from "@/test/launch";
 import { phone, takeNewPhone } from "@/test/phone/phone";
 
 // The model is a stopwatch that adds up time. It shares no arithmetic with the timestamps.

@@ -1,0 +1,150 @@
+import { expect, test } from "@playwright/test";
+
+import { completionsOf } from "../test/fixtures/completions";
+import { control, heard, openSettings, prepare, startNextWorkout } from "./browser";
+
+const MINUTE = 60_000;
+const HOLD = { delay: 800 };
+const WEEK_ONE = { completions: completionsOf("w01d1", "w01d2", "w01d3") };
+
+/** Opens the app on a clock that moves only when the test moves it. */
+async function openFrozen(page, stored = {}) {
+  await prepare(page, stored);
+  await page.clock.install({ time: "2027-01-06T06:00:00Z" });
+  await page.goto("/");
+  await control(page, /^Continue/).waitFor();
+  await page.clock.pauseAt("2027-01-06T07:00:00Z");
+}
+
+async function open(page, stored = {}) {
+  await prepare(page, stored);
+  await page.goto("/");
+}
+
+test("checks 1, 2, 3, 6 and 12: a whole W1D1 runs to its checkmark, 2% and W1D2", async ({
+  page,
+}) => {
+  await openFrozen(page);
+  await expect(page.getByRole("progressbar")).toHaveText("0%");
+  await expect(page.getByRole("tab", { selected: true })).toHaveText("W1");
+  await control(page, "Continue: Week 1 · Day 1").click();
+  await expect(page.getByRole("listitem")).toHaveCount(18);
+  await expect(page.getByText("Total 30:00")).toBeVisible();
+  await control(page, "Start").click();
+  await expect(page.getByText(/^Background cues are off/)).toBeVisible();
+
+  await page.clock.runFor(5 * MINUTE + 1000);
+  expect(await heard(page)).toEqual(["walk", "Start walking", "run", "Start running"]);
+  await expect(page.getByRole("timer")).toHaveText("0:59");
+  await expect(page.getByRole("img", { name: "Segment 2 of 18" })).toBeVisible();
+
+  await page.clock.runFor(25 * MINUTE);
+  expect((await heard(page)).filter((what) => /^(run|walk|finish)$/.test(what))).toEqual([
+    "walk",
+    ...Array(8).fill(["run", "walk"]).flat(),
+    "walk",
+    "finish",
+  ]);
+  await expect(control(page, "Workout complete", "dialog")).toBeVisible();
+  await control(page, "Done").click();
+  await expect(control(page, /^Day 1.*complete$/)).toBeVisible();
+  await expect(page.getByRole("progressbar")).toHaveText("2%");
+  await expect(control(page, "Continue: Week 1 · Day 2")).toBeVisible();
+});
+
+test("check 4: three minutes with no timer firing show the right time and replay no cue", async ({
+  page,
+}) => {
+  await openFrozen(page);
+  await startNextWorkout(page);
+  await page.clock.runFor(4 * MINUTE);
+  await page.clock.fastForward(3 * MINUTE);
+  await page.setViewportSize({ width: 320, height: 568 });
+  await expect(page.getByText("Elapsed 7:00")).toBeVisible();
+  expect(await heard(page)).toEqual(["walk", "Start walking"]);
+});
+
+test("checks 5 and 11: a pause holds the time, and with the voice off only tones play", async ({
+  page,
+}) => {
+  await openFrozen(page, { settings: { voiceOn: false, soundOn: true } });
+  await startNextWorkout(page);
+  await page.clock.runFor(4.5 * MINUTE);
+  await control(page, "Pause").click();
+  await page.clock.runFor(MINUTE);
+  await control(page, "Resume").click();
+  await expect(page.getByText("Remaining 25:30")).toBeVisible();
+  await page.clock.runFor(MINUTE);
+  expect(await heard(page)).toEqual(["walk", "walk", "run"]);
+});
+
+test("check 7: reloads while running, paused and finished lose nothing, and W1 completes", async ({
+  page,
+}) => {
+  await open(page, { completions: completionsOf("w01d1", "w01d2") });
+  await startNextWorkout(page);
+  await control(page, "Skip interval").click();
+  await page.reload();
+  await expect(page.getByText(/^Elapsed 5:\d\d$/)).toBeVisible();
+  await control(page, "Pause").click();
+  const left = await page.getByRole("timer").innerText();
+  await page.reload();
+  await expect(page.getByRole("timer")).toHaveText(left);
+  await control(page, "End").click();
+  await control(page, "Mark as complete").click();
+  await page.reload();
+  await control(page, "Done").click();
+  await expect(page.getByText("100% complete")).toBeVisible();
+  await page.reload();
+  await expect(control(page, "Week 1, complete", "tab")).toBeVisible();
+});
+
+test("a change of time zone in mid-run leaves one completion of 1,800 s", async ({ page }) => {
+  await openFrozen(page);
+  await startNextWorkout(page);
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send("Emulation.setTimezoneOverride", { timezoneId: "Pacific/Auckland" });
+  await page.clock.fastForward(40 * MINUTE);
+  await control(page, "Done").waitFor();
+  expect(
+    await page.evaluate(() => Object.values(JSON.parse(localStorage.completions))),
+  ).toMatchObject([{ elapsedSec: 1800, completedAt: "2027-01-06T07:30:00.000Z" }]);
+});
+
+test("checks 8 and 9: a long press resets a completed day or week, and opens nothing else", async ({
+  page,
+}) => {
+  await open(page, WEEK_ONE);
+  await control(page, /^Day 2/).click(HOLD);
+  await control(page, "Week 1, complete", "tab").click(HOLD);
+  await control(page, "Cancel").click();
+  await control(page, "Week 1, complete", "tab").click();
+  await control(page, /^Day 2.*complete$/).click(HOLD);
+  await expect(control(page, "Reset Week 1 Day 2?", "dialog")).toBeVisible();
+  await control(page, "Reset").click();
+  await expect(control(page, "Continue: Week 1 · Day 2")).toBeVisible();
+
+  await page.evaluate(() => localStorage.clear());
+  await page.reload();
+  await control(page, "Week 1, complete", "tab").click(HOLD);
+  await control(page, "Reset").click();
+  await expect(page.getByRole("progressbar")).toHaveText("0%");
+});
+
+test("check 10: Reset all needs RESET typed, and keeps the voice setting", async ({ page }) => {
+  await open(page, WEEK_ONE);
+  await openSettings(page);
+  await control(page, "Voice prompts", "switch").click();
+  await control(page, "Reset all progress").click();
+  await expect(control(page, "Reset")).toBeDisabled();
+  await page.getByRole("textbox").fill("RESET ");
+  await control(page, "Reset").click();
+  await expect(page.getByRole("progressbar")).toHaveText("0%");
+  await openSettings(page);
+  await expect(control(page, "Voice prompts", "switch")).not.toBeChecked();
+});
+
+test("the current week is scrolled into view", async ({ page }) => {
+  await open(page, { progress: { currentWeek: 10, currentDay: 1 } });
+  await expect(control(page, "Week 10, current", "tab")).toBeInViewport({ ratio: 1 });
+});
