@@ -159,3 +159,27 @@ test.each([
   await passUntil(6 * MINUTE + 10 * SECOND);
   expect(tones()).toEqual(expected);
 });
+
+test("a notification that fires before a slow cancellation lands is still dismissed", async () => {
+  const { actions } = await runLockedUntil(5 * MINUTE - SECOND);
+  phone.unlock();
+  await phone.pass(100);
+  let slowCallsLeft = phone.notifications.pending.size;
+  phone.system.latencyMs = () => (slowCallsLeft-- > 0 ? 2 * SECOND : 0);
+  actions.pause();
+  phone.lock();
+  await phone.pass(4 * SECOND);
+  expect(phone.noticed("notification")).toHaveLength(1);
+  expect(phone.leftovers).toEqual([]);
+});
+
+test("a tone asked for during its slow rewind plays at once, and not after the next Pause", async () => {
+  const { actions } = await launchAndStart("w01d1");
+  phone.system.latencyMs = () => 2 * SECOND;
+  for (const action of ["pause", "resume", "pause"]) {
+    await phone.pass(600);
+    actions[action]();
+  }
+  await phone.pass(10 * SECOND);
+  expect(phone.log("tone").map(({ at }) => at)).toEqual([0, 1200]);
+});
