@@ -40,6 +40,9 @@ export interface TrainerState extends Saved {
   readonly toast: { message: string } | null;
 }
 
+export const hasReturned = (next: TrainerState, previous: TrainerState): boolean =>
+  next.isForeground && !previous.isForeground;
+
 export const FIRST_LAUNCH: Saved = {
   completions: {},
   progress: { currentWeek: 1, currentDay: 1 },

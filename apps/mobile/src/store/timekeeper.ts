@@ -15,7 +15,7 @@ export interface Timekeeper {
   /** Brings the session up to the present, and returns the present. Every action starts here. */
   catchUp(): number;
   /** The moment of the last catch-up, which the state describes. */
-  caughtUpAt(): number;
+  asOf(): number;
   /** Replaces the session, with the checkmark and the position that follow from it. */
   put(session: ActiveSession | null, move: Move): void;
 }
@@ -58,5 +58,5 @@ export function createTimekeeper(state: StoreApi<TrainerState>, clock: Clock): T
     return now;
   }
 
-  return { catchUp, caughtUpAt: () => lastNow, put };
+  return { catchUp, asOf: () => lastNow, put };
 }

@@ -51,7 +51,7 @@ export interface TrainerStore {
 export function createTrainerStore(clock: Clock): TrainerStore {
   const state = createStore<TrainerState>(() => INITIAL_STATE);
   const { getState, setState } = state;
-  const { catchUp, caughtUpAt, put } = createTimekeeper(state, clock);
+  const { catchUp, asOf, put } = createTimekeeper(state, clock);
   const lastTapAt = { pause: -Infinity, skip: -Infinity };
 
   function apply(kind: Move["kind"], transition: Transition): void {
@@ -130,5 +130,5 @@ export function createTrainerStore(clock: Clock): TrainerStore {
     hideToast: () => setState({ toast: null }),
   };
 
-  return { state, actions, asOf: caughtUpAt };
+  return { state, actions, asOf };
 }

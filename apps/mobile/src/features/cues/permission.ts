@@ -1,4 +1,4 @@
-import type { Permission } from "@/src/store/state";
+import { hasReturned, type Permission } from "@/src/store/state";
 import type { TrainerStore } from "@/src/store/trainer-store";
 
 import type { Notifications } from "./domain/ports";
@@ -16,7 +16,7 @@ export function watchPermission(
 
   void record(notifications.permissionStatus());
   state.subscribe((next, previous) => {
-    if (next.isForeground && !previous.isForeground) void record(notifications.permissionStatus());
+    if (hasReturned(next, previous)) void record(notifications.permissionStatus());
   });
 
   return async () => {

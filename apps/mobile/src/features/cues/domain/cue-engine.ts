@@ -1,7 +1,7 @@
 import { type Cue, elapsedMs, finishCue, isBoundary } from "@couch-10k/timer";
 
 import type { Clock } from "@/src/lib/clock";
-import type { Move, TrainerState } from "@/src/store/state";
+import { hasReturned, type Move, type TrainerState } from "@/src/store/state";
 import type { TrainerStore } from "@/src/store/trainer-store";
 
 import { createAnnouncer, STALE_AFTER_MS } from "./announcer";
@@ -104,11 +104,10 @@ export function startCueEngine(store: TrainerStore, devices: CueDevices): void {
 
   state.subscribe((next, previous) => {
     const hasMoved = next.lastMove !== previous.lastMove;
-    const hasReturned = next.isForeground && !previous.isForeground;
     if (hasMoved) followMove(next, next.lastMove);
     giveDueCues(previous);
     if (previous.settings.voiceOn && !next.settings.voiceOn) announcer.hush();
-    if (hasReturned) {
+    if (hasReturned(next, previous)) {
       heartbeat?.revive();
       // A fresh set mends whatever failed, or was put out by a change of clock, meanwhile.
       if (next.session?.state === "running") run = runOf(next.session);
