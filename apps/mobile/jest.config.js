@@ -6,12 +6,14 @@ const UNTRANSPILED = [
   "@?expo",
   "nativewind",
   "uuid",
+  "@badrap",
 ];
 
 const onPhone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ["<rootDir>/{app,plugins,src,test}/**/*.test.{ts,tsx}"],
+  transform: { "\\.mjs$": "babel-jest" },
   transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join("|")})`],
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
   setupFiles: ["react-native-gesture-handler/jestSetup"],

@@ -2,8 +2,10 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import type { IconName } from "@/src/theme/icon-set";
+
 import { AppText } from "./app-text";
-import { Icon, type IconName } from "./icon";
+import { Icon } from "./icon";
 import { Touchable } from "./touchable";
 
 interface AppBarProps {

@@ -1,9 +1,10 @@
 import type { ReactElement } from "react";
 
 import type { ColorToken } from "@/src/theme/colors";
+import type { IconName } from "@/src/theme/icon-set";
 
 import { AppText } from "./app-text";
-import { Icon, type IconName } from "./icon";
+import { Icon } from "./icon";
 import { Touchable } from "./touchable";
 
 const KINDS = {

@@ -1,9 +1,7 @@
-import MaterialIcons from "@expo/vector-icons/MaterialIcons";
 import type { ReactElement } from "react";
 
 import { type ColorToken, useColors } from "@/src/theme/colors";
-
-export type IconName = keyof typeof MaterialIcons.glyphMap;
+import { type IconName, IconSet } from "@/src/theme/icon-set";
 
 interface IconProps {
   name: IconName;
@@ -13,5 +11,5 @@ interface IconProps {
 
 /** Decoration only: the control that holds it has the name. */
 export function Icon({ name, color = "ink", size = 24 }: IconProps): ReactElement {
-  return <MaterialIcons aria-hidden name={name} size={size} color={useColors()[color]} />;
+  return <IconSet aria-hidden name={name} size={size} color={useColors()[color]} />;
 }

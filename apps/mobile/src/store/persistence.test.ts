@@ -110,6 +110,7 @@ describe("damaged data", () => {
     ["progress", "week 13", text("progress", { currentWeek: 13 }), released.progress],
     ["progress", "day 1.5", text("progress", { currentDay: 1.5 }), released.progress],
     ["settings", "one bad switch", text("settings", { soundOn: "no" }), released.settings],
+    ["settings", "one switch missing", text("settings", { soundOn: undefined }), released.settings],
     ["session", "an unknown workout", text("session", { workoutId: "constructor" }), null],
     ["session", "a start beyond any date", text("session", { startedAt: 1e300 }), null],
     ["session", "a negative pause", text("session", { accumulatedPausedMs: -1 }), null],

@@ -1,6 +1,6 @@
+import * as v from "@badrap/valita";
 import { type Completions, positionAfter, type Progress, workoutById } from "@couch-10k/plan";
 import isEqual from "fast-deep-equal";
-import * as v from "valibot";
 
 import { completionSchema, progressSchema, sessionSchema, settingsSchema } from "./schemas";
 import { FIRST_LAUNCH, type Saved, type SavedKey } from "./state";
@@ -9,14 +9,18 @@ export type StoredTexts = Record<SavedKey, string | null>;
 
 export const SAVED_KEYS = Object.keys(FIRST_LAUNCH) as SavedKey[];
 
-function parse<T>(schema: v.GenericSchema<unknown, T>, text: string | null): T | null {
-  const result = v.safeParse(v.pipe(v.string(), v.parseJson(), schema), text);
-  return result.success ? result.output : null;
+/** Null if the text is missing, is not JSON or does not fit. Unknown fields are left out. */
+function parse<T>(schema: v.Type<T>, text: string | null): T | null {
+  try {
+    return schema.parse(JSON.parse(text ?? ""), { mode: "strip" });
+  } catch {
+    return null;
+  }
 }
 
 /** Broken JSON is read one `{…}` at a time, so a cut-off file loses only the record that was cut. */
 function salvageCompletions(text: string | null): Completions {
-  const whole = parse(v.record(v.string(), v.unknown()), text);
+  const whole = parse(v.record(), text);
   const records = whole
     ? Object.values(whole).map((record) => JSON.stringify(record))
     : (text?.match(/\{[^{}]*\}/g) ?? []);

@@ -1,43 +1,49 @@
+import * as v from "@badrap/valita";
 import { PLAN, WEEKS } from "@couch-10k/plan";
-import * as v from "valibot";
 
 import { FIRST_LAUNCH } from "./state";
 
 const LATEST_DATE_MS = 8.64e15;
 const LONGEST_DAY_SEC = 86_400;
 
-const wholeNumber = (min: number, max: number): v.GenericSchema<number> =>
-  v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
+const wholeNumber = (min: number, max: number): v.Type<number> =>
+  v.number().assert((value) => Number.isInteger(value) && value >= min && value <= max);
 
-const workoutId = v.picklist(PLAN.map(({ id }) => id));
+/** One bad switch must not cost the runner the other. */
+const switchOr = (fallback: boolean): v.Type<boolean> =>
+  v
+    .unknown()
+    .optional()
+    .map((value) => (typeof value === "boolean" ? value : fallback));
+
+const workoutId = v.union(...PLAN.map(({ id }) => v.literal(id)));
 const epochMs = wholeNumber(1, LATEST_DATE_MS);
 
 export const completionSchema = v.object({
-  id: v.pipe(v.string(), v.nonEmpty()),
+  id: v.string().assert((id) => id !== ""),
   workoutId,
-  completedAt: v.pipe(v.string(), v.isoTimestamp()),
+  completedAt: v.string().assert((text) => new Date(text).toJSON() === text),
   elapsedSec: wholeNumber(0, LONGEST_DAY_SEC),
   markedManually: v.boolean(),
 });
 
 export const progressSchema = v.object({
-  currentWeek: v.picklist(WEEKS),
+  currentWeek: wholeNumber(1, WEEKS.length),
   currentDay: wholeNumber(1, 3),
 });
 
 export const settingsSchema = v.object({
-  voiceOn: v.fallback(v.boolean(), FIRST_LAUNCH.settings.voiceOn),
-  soundOn: v.fallback(v.boolean(), FIRST_LAUNCH.settings.soundOn),
+  voiceOn: switchOr(FIRST_LAUNCH.settings.voiceOn),
+  soundOn: switchOr(FIRST_LAUNCH.settings.soundOn),
 });
 
-export const sessionSchema = v.pipe(
-  v.object({
+export const sessionSchema = v
+  .object({
     workoutId,
-    state: v.picklist(["running", "paused", "finished"]),
+    state: v.union(v.literal("running"), v.literal("paused"), v.literal("finished")),
     startedAt: epochMs,
     accumulatedPausedMs: wholeNumber(0, LATEST_DATE_MS),
-    pausedAt: v.nullable(epochMs),
+    pausedAt: epochMs.nullable(),
     scheduledNotificationIds: v.array(v.string()),
-  }),
-  v.check(({ state, pausedAt }) => (state === "running") === (pausedAt === null)),
-);
+  })
+  .assert(({ state, pausedAt }) => (state === "running") === (pausedAt === null));
