@@ -1,5 +1,5 @@
 import { WEEKS, workoutsOfWeek } from "@couch-10k/plan";
-import { type ReactElement, useEffect, useRef, useState } from "react";
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/src/components/app-text";
@@ -43,16 +43,17 @@ function WeekChip({
   );
 }
 
-export function WeekChips(props: WeekChipsProps): ReactElement {
+/** Apart from the chips, so that measuring their row does not render them again. */
+function ChipScroller({ week, children }: { week: number; children: ReactNode }): ReactElement {
   const scroller = useRef<ScrollView>(null);
   const { width } = useWindowDimensions();
   const [rowWidth, setRowWidth] = useState(0);
 
   useEffect(() => {
     // The chips are near enough equal for this to bring the selected one to the middle.
-    const middle = (rowWidth * (props.selectedWeek - 0.5)) / WEEKS.length;
+    const middle = (rowWidth * (week - 0.5)) / WEEKS.length;
     scroller.current?.scrollTo({ x: Math.max(middle - width / 2, 0) });
-  }, [props.selectedWeek, rowWidth, width]);
+  }, [week, rowWidth, width]);
 
   return (
     <ScrollView
@@ -62,11 +63,19 @@ export function WeekChips(props: WeekChipsProps): ReactElement {
       onContentSizeChange={setRowWidth}
       className="grow-0"
     >
+      {children}
+    </ScrollView>
+  );
+}
+
+export function WeekChips(props: WeekChipsProps): ReactElement {
+  return (
+    <ChipScroller week={props.selectedWeek}>
       <View role="tablist" aria-label="Weeks" className="flex-row gap-2 px-4">
         {WEEKS.map((week) => (
           <WeekChip key={week} week={week} {...props} />
         ))}
       </View>
-    </ScrollView>
+    </ChipScroller>
   );
 }
