@@ -40,13 +40,16 @@ export function startCueEngine(store: TrainerStore, devices: CueDevices): void {
 
   /** In the background, a boundary belongs to its notification unless the app has taken it over. */
   function isOursToGive(cue: Cue, at: number, { isForeground, settings }: TrainerState): boolean {
-    if (isForeground || !isBoundary(cue)) return true;
+    if (!isBoundary(cue)) return true;
+    if (isForeground) return net.hasSwept();
     if (settings.soundOn) return !net.mayAlert(at, "tone");
     return settings.voiceOn || !net.mayAlert(at, "vibration");
   }
 
   function giveDueCues(whenDue: TrainerState): void {
-    if (!run) return;
+    // Just after a launch, cues wait for the old notifications to go, unless the app is left.
+    const isInView = whenDue.isForeground && state.getState().isForeground;
+    if (!run || (isInView && !net.hasSwept())) return;
     const { zeroAt, cues } = run;
     const elapsed = asOf() - zeroAt;
     const due = cues

@@ -20,6 +20,8 @@ export interface NotificationNet {
   want(notifications: readonly WantedNotification[]): void;
   /** Whether a notification may give this alert at this time. */
   mayAlert(fireAt: number, alert: Alert): boolean;
+  /** False until the notifications of an earlier process are gone. */
+  hasSwept(): boolean;
 }
 
 /** The one place that changes notifications: one batch of calls at a time, then another look. */
@@ -33,6 +35,7 @@ export function createNotificationNet(
   let isBusy = false;
   // At launch the system may hold notifications from an earlier process, or may have lost them.
   let isSweepDue = true;
+  let hasSwept = false;
 
   // Both dismiss last, since one can fire until it is cancelled, and neither waits for that.
   async function sweep(): Promise<void> {
@@ -40,6 +43,7 @@ export function createNotificationNet(
     void Promise.allSettled([notifications.dismissAll()]);
     entries.clear();
     isSweepDue = false;
+    hasSwept = true;
   }
 
   async function withdraw(ids: readonly string[]): Promise<void> {
@@ -98,5 +102,6 @@ export function createNotificationNet(
     mayAlert: (fireAt, alert) =>
       isSweepDue ||
       [...entries.values()].some((entry) => entry.fireAt === fireAt && entry.held.includes(alert)),
+    hasSwept: () => hasSwept,
   };
 }
