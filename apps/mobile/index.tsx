@@ -10,7 +10,7 @@ import { Root } from "./app/root";
 import { FONTS } from "./src/theme/fonts";
 
 void preventAutoHideAsync();
-// Begun here to run beside the rest of the start. Root waits for it, and goes on if it fails.
+// Begun before React, to overlap the rest of the start. Root deals with a failure.
 loadFonts(FONTS).catch(() => {});
 const trainer = createTrainer();
 registerRootComponent(() => <Root trainer={trainer} />);

@@ -1,7 +1,7 @@
 import { Platform } from "react-native";
 
 export const IS_ANDROID = Platform.OS === "android";
-export const START_OF_TESTS = Date.parse("2027-01-06T07:00:00Z");
+const START_OF_TESTS = Date.parse("2027-01-06T07:00:00Z");
 
 const IOS_SUSPENDS_AFTER_MS = 5000;
 
