@@ -52,18 +52,21 @@ describe("after a kill", () => {
     expect(tones()).toEqual(["300 run notification", "360 walk app"]);
   });
 
-  test("a boundary is not doubled by a second kill, before the old notifications are gone", async () => {
-    // iOS counts a notification's delay from the end of the call, so these all come 2 s late.
-    phone.system.latencyMs = () => 2 * SECOND;
-    await launchAndStart("w01d1");
-    await phone.pass(5 * MINUTE - 4200);
-    await launch();
-    await phone.pass(SECOND);
-    phone.kill();
-    await phone.pass(10 * SECOND);
-    const runTones = phone.log("tone").filter(({ what }) => what === "run");
-    expect(runTones.map(({ from }) => from)).toEqual(IS_ANDROID ? [] : ["notification"]);
-  });
+  test.each(["kill", "lock"])(
+    "a boundary is not doubled by a %s before the old notifications are gone",
+    async (leave) => {
+      // iOS counts a notification's delay from the end of the call, so these all come 2 s late.
+      phone.system.latencyMs = () => 2 * SECOND;
+      await launchAndStart("w01d1");
+      await phone.pass(5 * MINUTE - 3500);
+      await launch();
+      await phone.pass(SECOND);
+      phone[leave]();
+      await phone.pass(10 * SECOND);
+      const runTones = phone.log("tone").filter(({ what }) => what === "run");
+      expect(runTones.map(({ from }) => from)).toEqual(IS_ANDROID ? [] : ["notification"]);
+    },
+  );
 
   test("a boundary that falls during a launch is cued once the old notifications are gone", async () => {
     await runLockedUntil(2 * MINUTE);
