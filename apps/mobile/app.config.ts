@@ -19,6 +19,13 @@ function editionNamed(name: string): Edition {
   throw new Error(`APP_EDITION must be "free" or "paid", not "${name}"`);
 }
 
+/** A free Apple ID cannot sign the entitlement that lets a cue through a Focus. */
+function entitlementsFor(signing: string): Record<string, boolean> {
+  if (signing === "store") return { "com.apple.developer.usernotifications.time-sensitive": true };
+  if (signing === "personal") return {};
+  throw new Error(`APP_SIGNING must be "store" or "personal", not "${signing}"`);
+}
+
 export default function appConfig(): ExpoConfig {
   const edition = editionNamed(process.env.APP_EDITION || "free");
   const appId = edition.name === "paid" ? PAID_APP_ID : FREE_APP_ID;
@@ -32,9 +39,9 @@ export default function appConfig(): ExpoConfig {
     extra: { edition },
     ios: {
       bundleIdentifier: appId,
-      // Lets a cue through a Focus.
-      entitlements: { "com.apple.developer.usernotifications.time-sensitive": true },
+      entitlements: entitlementsFor(process.env.APP_SIGNING || "store"),
       infoPlist: {
+        UIBackgroundModes: ["audio"],
         ITSAppUsesNonExemptEncryption: false,
         // Without this, a new phone restored from a backup would have lost the progress.
         RCTAsyncStorageExcludeFromBackup: false,
@@ -49,8 +56,14 @@ export default function appConfig(): ExpoConfig {
         monochromeImage: "./assets/images/monochrome-icon.png",
         backgroundColor: palette.dark.page,
       },
-      permissions: ["android.permission.WAKE_LOCK", "android.permission.VIBRATE"],
+      permissions: [
+        "android.permission.WAKE_LOCK",
+        "android.permission.VIBRATE",
+        // A service of the health type needs one sensor permission, and this one has no prompt.
+        "android.permission.HIGH_SAMPLING_RATE_SENSORS",
+      ],
       blockedPermissions: [
+        "android.permission.ACCESS_NOTIFICATION_POLICY",
         "android.permission.RECORD_AUDIO",
         "android.permission.READ_EXTERNAL_STORAGE",
         "android.permission.WRITE_EXTERNAL_STORAGE",
@@ -71,7 +84,14 @@ export default function appConfig(): ExpoConfig {
           sounds: ["run", "walk", "finish", "silence"].map((name) => `./assets/sounds/${name}.wav`),
         },
       ],
-      ["expo-audio", { microphonePermission: false, recordAudioAndroid: false }],
+      // Its background playback is Android's media service, which the one below replaces.
+      [
+        "expo-audio",
+        { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+      ],
+      ["react-native-notify-kit", { android: { foregroundService: { types: ["health"] } } }],
+      // Built with Xcode 27, an app without scenes stops at launch on iOS 27.
+      ["expo-build-properties", { ios: { enableSceneSupport: true } }],
       [
         "expo-splash-screen",
         {

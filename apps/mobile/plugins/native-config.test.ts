@@ -2,15 +2,24 @@ import { execFileSync } from "node:child_process";
 import { existsSync } from "node:fs";
 import path from "node:path";
 
+import { scripts } from "../package.json";
+
 const APP = path.dirname(require.resolve("../package.json"));
 
-function resolveConfig(edition) {
-  const command = [require.resolve("expo/bin/cli"), "config", "--type", "introspect", "--json"];
-  const env = { ...process.env, APP_EDITION: edition, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
+function runJson(cli, args, variables = {}) {
+  const env = { ...process.env, ...variables, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
+  const command = [require.resolve(cli), ...args, "--json"];
   return JSON.parse(execFileSync(process.execPath, command, { cwd: APP, env, stdio: "pipe" }));
 }
 
-const config = resolveConfig("free");
+const resolveConfig = (variables) =>
+  runJson("expo/bin/cli", ["config", "--type", "introspect"], {
+    APP_EDITION: "",
+    APP_SIGNING: "",
+    ...variables,
+  });
+
+const config = resolveConfig({});
 const { ios, android } = config._internal.modResults;
 const { manifest } = android.manifest;
 const permissions = manifest["uses-permission"].map(({ $ }) => $);
@@ -20,7 +29,8 @@ test("Android has what the cues need, and no microphone, storage, overlay or pus
   const isRemoved = (permission) => permission["tools:node"] === "remove";
   expect(namesOf(permissions.filter((permission) => !isRemoved(permission)))).toEqual([
     "FOREGROUND_SERVICE",
-    "FOREGROUND_SERVICE_MEDIA_PLAYBACK",
+    "FOREGROUND_SERVICE_HEALTH",
+    "HIGH_SAMPLING_RATE_SENSORS",
     "INTERNET",
     "MODIFY_AUDIO_SETTINGS",
     "SCHEDULE_EXACT_ALARM",
@@ -29,6 +39,7 @@ test("Android has what the cues need, and no microphone, storage, overlay or pus
     "WAKE_LOCK",
   ]);
   expect(namesOf(permissions.filter(isRemoved))).toEqual([
+    "ACCESS_NOTIFICATION_POLICY",
     "READ_EXTERNAL_STORAGE",
     "RECEIVE",
     "RECORD_AUDIO",
@@ -41,10 +52,14 @@ test("Android has what the cues need, and no microphone, storage, overlay or pus
   });
 });
 
-test("Android declares the playback service and is backed up", () => {
+test("Android declares one service, of the health type, and is backed up", () => {
   const [application] = manifest.application;
-  expect(application.service.map(({ $ }) => $["android:foregroundServiceType"])).toEqual([
-    "mediaPlayback",
+  expect(application.service.map(({ $ }) => $)).toEqual([
+    {
+      "android:name": "app.notifee.core.ForegroundService",
+      "android:exported": "false",
+      "android:foregroundServiceType": "health",
+    },
   ]);
   expect(application.$["android:allowBackup"]).toBe("true");
 });
@@ -56,6 +71,29 @@ test("iOS has background audio, time-sensitive cues and backups, and no push or 
   expect(ios.infoPlist.UIBackgroundModes).toEqual(["audio"]);
   expect(ios.infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(false);
   expect(Object.keys(ios.infoPlist).filter((key) => key.endsWith("UsageDescription"))).toEqual([]);
+});
+
+test.each([
+  ["android", ["react-native-background-timer", "react-native-notify-kit"]],
+  ["ios", []],
+])("the service's libraries that are linked on %s are %j", (platform, expected) => {
+  const args = ["react-native-config", "--platform", platform];
+  const linked = Object.keys(runJson("expo/bin/autolinking", args).dependencies);
+  expect(linked).toContain("react-native-screens");
+  expect(linked.filter((name) => /background-timer|notify-kit/.test(name)).sort()).toEqual(
+    expected,
+  );
+});
+
+test("`npm run ios` signs without the entitlement, and a mistyped signing is refused", () => {
+  const [, APP_SIGNING] = /APP_SIGNING=(\w+)/.exec(scripts.ios);
+  const personal = resolveConfig({ APP_SIGNING })._internal.modResults.ios;
+  expect(personal.entitlements).toEqual({});
+  expect(() => resolveConfig({ APP_SIGNING: "mine" })).toThrow("APP_SIGNING must be");
+
+  for (const { infoPlist } of [ios, personal]) {
+    expect(JSON.stringify(infoPlist.UIApplicationSceneManifest)).toContain("SceneDelegate");
+  }
 });
 
 test("every sound that a notification names is bundled", () => {
@@ -70,9 +108,11 @@ test("every sound that a notification names is bundled", () => {
 });
 
 test("the paid edition has its own app id, and a mistyped edition is refused", () => {
-  const paid = resolveConfig("paid");
+  const paid = resolveConfig({ APP_EDITION: "paid" });
   expect(paid.ios.bundleIdentifier).not.toBe(config.ios.bundleIdentifier);
   expect(paid.android.package).not.toBe(config.android.package);
   expect(config.extra.edition.adFreeStoreLinks.android).toContain(paid.android.package);
-  expect(() => resolveConfig("piad")).toThrow('APP_EDITION must be "free" or "paid"');
+  expect(() => resolveConfig({ APP_EDITION: "piad" })).toThrow(
+    'APP_EDITION must be "free" or "paid"',
+  );
 });
