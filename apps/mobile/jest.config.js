@@ -13,6 +13,8 @@ const onPhone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ["<rootDir>/{app,plugins,src,test}/**/*.test.{ts,tsx}"],
+  // A file named for the other platform tests code that this one does not have.
+  testPathIgnorePatterns: [platform === "ios" ? "android\\.test" : "ios\\.test"],
   transform: { "\\.mjs$": "babel-jest" },
   transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join("|")})`],
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },

@@ -20,9 +20,10 @@ export interface PlanWorkout {
 export interface Completion {
   readonly id: string;
   readonly workoutId: string;
-  readonly completedAt: string;
+  /** This and `elapsedSec` are absent only where damage to storage has taken them. */
+  readonly completedAt?: string;
   /** Includes skipped time, so it is not time spent running. */
-  readonly elapsedSec: number;
+  readonly elapsedSec?: number;
   readonly markedManually: boolean;
 }
 

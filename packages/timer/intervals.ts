@@ -1,21 +1,32 @@
-import type { Interval, PlanWorkout } from "@couch-10k/plan";
+import { type Interval, intervalName, type PlanWorkout } from "@couch-10k/plan";
 
 /** An interval with its place in the workout. */
 export interface PlacedInterval extends Interval {
   readonly index: number;
+  /** Counts the intervals of its kind from 1: this is run 2 of 8. */
+  readonly ordinal: number;
+  readonly outOf: number;
   readonly startSec: number;
   readonly endSec: number;
 }
 
 export function placeIntervals(workout: PlanWorkout): PlacedInterval[] {
   let endSec = 0;
-  return workout.intervals.map((interval, index) => {
+  return workout.intervals.map((interval, index, all) => {
+    const isAlike = ({ kind }: Interval): boolean => kind === interval.kind;
+    const ordinal = all.slice(0, index + 1).filter(isAlike).length;
     const startSec = endSec;
     endSec += interval.seconds;
-    return { ...interval, index, startSec, endSec };
+    return { ...interval, index, ordinal, outOf: all.filter(isAlike).length, startSec, endSec };
   });
 }
 
 /** The first interval that ends after `elapsedSec`; at the very end, the last one. */
 export const intervalAt = (workout: PlanWorkout, elapsedSec: number): PlacedInterval =>
   placeIntervals(workout).reduce((current, next) => (current.endSec > elapsedSec ? current : next));
+
+/** "Run 2 of 8", or the interval's plain name if it is the only one of its kind. */
+export function countedName(workout: PlanWorkout, interval: PlacedInterval): string {
+  const name = intervalName(workout, interval);
+  return interval.outOf > 1 ? `${name} ${interval.ordinal} of ${interval.outOf}` : name;
+}

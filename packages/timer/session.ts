@@ -10,6 +10,8 @@ export interface ActiveSession {
   readonly accumulatedPausedMs: number;
   /** When the pause began or, once finished, when the workout ended. */
   readonly pausedAt: number | null;
+  /** The part of the elapsed time that was skipped. */
+  readonly skippedMs: number;
   readonly scheduledNotificationIds: readonly string[];
 }
 
@@ -25,6 +27,10 @@ export function elapsedMs(session: ActiveSession, now: number): number {
   return Math.min(Math.max(elapsed, 0), totalMs(session));
 }
 
+/** The time really spent on the move: without pauses, and without what was skipped. */
+export const spentMs = (session: ActiveSession, now: number): number =>
+  Math.max(elapsedMs(session, now) - session.skippedMs, 0);
+
 export const isLive = (session: ActiveSession | null): session is ActiveSession =>
   session !== null && session.state !== "finished";
 
@@ -34,6 +40,7 @@ export const start = (workoutId: string, now: number): ActiveSession => ({
   startedAt: now,
   accumulatedPausedMs: 0,
   pausedAt: null,
+  skippedMs: 0,
   scheduledNotificationIds: [],
 });
 
@@ -52,18 +59,31 @@ export const reset = (session: ActiveSession, now: number): ActiveSession =>
 export const finish = (session: ActiveSession, now: number): ActiveSession =>
   isLive(session) ? { ...resume(session, now), state: "finished", pausedAt: now } : session;
 
+const jump = (session: ActiveSession, aheadMs: number): ActiveSession => ({
+  ...session,
+  startedAt: session.startedAt - aheadMs,
+  skippedMs: session.skippedMs + aheadMs,
+});
+
 export function skip(session: ActiveSession, now: number): ActiveSession {
   if (!isLive(session)) return session;
   const elapsed = elapsedMs(session, now);
   const endMs = intervalAt(workoutById(session.workoutId), elapsed / 1000).endSec * 1000;
-  const skipped = { ...session, startedAt: session.startedAt - (endMs - elapsed) };
+  const skipped = jump(session, endMs - elapsed);
   return endMs === totalMs(session) ? finish(skipped, now) : skipped;
 }
 
+/** Puts the workout where it would have been without a Skip of this length. */
+export const undoSkip = (session: ActiveSession, skippedMs: number): ActiveSession =>
+  isLive(session) ? jump(session, -skippedMs) : session;
+
+/** When the workout's time runs out, if nothing stops it. */
+export const endsAt = (session: ActiveSession): number => zeroAt(session) + totalMs(session);
+
 /** Finishes a workout whose time has run out, dated at its real end however late this is. */
 export function finishIfDue(session: ActiveSession, now: number): ActiveSession {
-  const endsAt = zeroAt(session) + totalMs(session);
-  return session.state === "running" && now >= endsAt ? finish(session, endsAt) : session;
+  const isDue = session.state === "running" && now >= endsAt(session);
+  return isDue ? finish(session, endsAt(session)) : session;
 }
 
 /**

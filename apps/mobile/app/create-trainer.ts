@@ -1,34 +1,44 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { loadAsync as loadFonts } from "expo-font";
 
 import { createNotifications } from "@/src/features/cues/device/notifications";
 import { watchPermission } from "@/src/features/cues/permission";
 import { startCues } from "@/src/features/cues/start-cues";
-import { systemClock } from "@/src/lib/clock";
+import { createClock } from "@/src/lib/clock";
+import { createEdge } from "@/src/lib/edge";
 import { isInForeground, watchForeground } from "@/src/lib/foreground";
 import { connectStorage } from "@/src/store/persistence";
 import type { Trainer } from "@/src/store/trainer-context";
 import { createTrainerStore } from "@/src/store/trainer-store";
+import { FONTS } from "@/src/theme/fonts";
 
 /** Joins the store to the device. Called once per process: Android can unmount React mid-run. */
 export function createTrainer(): Trainer {
-  const store = createTrainerStore(systemClock);
+  const edge = createEdge(createClock());
+  // Without them the system's own font is used.
+  const fonts = edge.attempt("load the fonts", () => loadFonts(FONTS));
+  const store = createTrainerStore(edge.clock);
   const { state, actions } = store;
-  const notifications = createNotifications();
-  const askPermission = watchPermission(store, notifications);
+  const notifications = createNotifications(edge);
+  const askPermission = watchPermission(store, notifications, edge);
   actions.setForeground(isInForeground());
   watchForeground(actions.setForeground);
 
+  async function attachCues(): Promise<void> {
+    const { worked } = await edge.attempt("start the cues", () =>
+      startCues(store, notifications, edge),
+    );
+    if (!worked) actions.reportCueHealth({ soundFailed: true });
+  }
+
   async function load(): Promise<void> {
     state.setState({ loading: { status: "pending" } });
-    try {
-      await connectStorage(store, AsyncStorage);
-    } catch (error) {
-      const cause = error instanceof Error ? error.message : String(error);
-      state.setState({ loading: { status: "failed", cause } });
-      return;
-    }
-    await startCues(store, systemClock, notifications);
-    state.setState({ loading: { status: "ready" } });
+    const read = await connectStorage(store, AsyncStorage, edge);
+    if (read.worked) void attachCues();
+    await fonts;
+    state.setState({
+      loading: read.worked ? { status: "ready" } : { status: "failed", cause: read.cause },
+    });
   }
 
   async function startWorkout(workoutId: string): Promise<void> {

@@ -8,7 +8,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { memo, type ReactElement, useEffect, useState } from "react";
 
 import { useOverlay } from "@/src/components/overlay";
-import type { ScreenRequest } from "@/src/store/state";
+import type { ScreenRequest } from "@/src/store/events";
 import { useTrainer } from "@/src/store/trainer-context";
 import { useColors } from "@/src/theme/colors";
 
@@ -21,7 +21,7 @@ import { WorkoutDetailScreen } from "./screens/workout-detail-screen";
 const Stack = createNativeStackNavigator<Routes>();
 
 export const Navigator = memo(function Navigator(): ReactElement {
-  const { state } = useTrainer();
+  const { state, events } = useTrainer();
   const navigation = useNavigationContainerRef<Routes>();
   const show = useOverlay();
   const colors = useColors();
@@ -47,11 +47,15 @@ export const Navigator = memo(function Navigator(): ReactElement {
       }
     }
 
-    return state.subscribe(({ screenRequest, session }, previous) => {
-      if (screenRequest && screenRequest !== previous.screenRequest) open(screenRequest);
-      if (session?.state === "finished") show(null);
-    });
-  }, [state, navigation, show]);
+    events.on("screenRequest", open);
+    const unsubscribe = state.subscribe(
+      ({ session }) => session?.state === "finished" && show(null),
+    );
+    return () => {
+      events.off("screenRequest", open);
+      unsubscribe();
+    };
+  }, [state, events, navigation, show]);
 
   return (
     <NavigationContainer

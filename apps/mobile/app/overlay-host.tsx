@@ -15,14 +15,14 @@ interface OverlayHostProps {
 /** The app's only Modal: iOS cannot present one while another is closing. The summary comes first. */
 export function OverlayHost({ overlay, onClose }: OverlayHostProps): ReactElement | null {
   const { closeSummary, hideToast } = useActions();
-  const toast = useTrainerState((state) => state.toast);
+  const toast = useTrainerState((state) => state.toasts[0]);
   const finishedId = useTrainerState(({ session }) =>
     session?.state === "finished" ? session.workoutId : null,
   );
   const shown = finishedId
     ? { name: SUMMARY_TITLE, content: <SummarySheet workout={workoutById(finishedId)} /> }
     : overlay;
-  const snackbar = toast && <Toast toast={toast} onExpire={hideToast} />;
+  const snackbar = toast ? <Toast message={toast} onExpire={hideToast} /> : null;
 
   if (!shown) return snackbar;
   return (

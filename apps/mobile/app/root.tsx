@@ -1,4 +1,3 @@
-import { useFonts } from "expo-font";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { type ReactElement, useEffect, useState } from "react";
@@ -8,7 +7,6 @@ import { useStore } from "zustand";
 
 import { type Overlay, OverlayContext } from "@/src/components/overlay";
 import { type Trainer, TrainerContext } from "@/src/store/trainer-context";
-import { FONTS } from "@/src/theme/fonts";
 
 import { LoadFailure } from "./load-failure";
 import { Navigator } from "./navigator";
@@ -16,9 +14,10 @@ import { OverlayHost } from "./overlay-host";
 
 export function Root({ trainer }: { trainer: Trainer }): ReactElement | null {
   const loading = useStore(trainer.state, (state) => state.loading);
-  const [fontsLoaded, fontError] = useFonts(FONTS);
   const [overlay, setOverlay] = useState<Overlay | null>(null);
-  const isWaiting = loading.status === "pending" || !(fontsLoaded || fontError);
+  const isWaiting = loading.status === "pending";
+
+  useEffect(() => () => trainer.events.emit("unmount"), [trainer]);
 
   useEffect(() => {
     if (!isWaiting) hideSplashScreen();

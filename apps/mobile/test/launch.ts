@@ -21,3 +21,18 @@ export async function launchAndStart(workoutId: string): Promise<Trainer> {
   await phone.pass(0);
   return trainer;
 }
+
+/** Starts W1D1, which changes to a run at 5:00, a walk at 6:00 and a run at 7:30, and locks. */
+export async function runLockedUntil(at: number): Promise<Trainer> {
+  const trainer = await launchAndStart("w01d1");
+  await phone.pass(SECOND);
+  phone.lock();
+  await phone.passUntil(at);
+  return trainer;
+}
+
+/** Each tone after Start's own, as "300 run app": its second, its kind and who gave it. */
+export const tonesHeard = (): string[] =>
+  phone
+    .log("tone", SECOND)
+    .map(({ at, what, from }) => `${Math.floor(at / SECOND)} ${what} ${from}`);

@@ -1,4 +1,4 @@
-import { AppState } from "react-native";
+import { AppState, Vibration } from "react-native";
 
 import { phone as mockPhone, takeNewPhone } from "./phone/phone";
 
@@ -28,8 +28,29 @@ jest.mock("@react-native-async-storage/async-storage", () => ({
 }));
 jest.mock("expo-haptics", () => ({
   ...jest.requireActual("expo-haptics"),
-  impactAsync: async (style: string) => mockPhone.system.perceive("vibration", style, "app"),
+  impactAsync: (style: string) => mockPhone.giveHaptic(style),
 }));
+jest.mock("react-native-background-timer", () => ({
+  __esModule: true,
+  default: mockModule(() => mockPhone.service.backgroundTimer),
+}));
+jest.mock("react-native-notify-kit", () => ({
+  __esModule: true,
+  ...jest.requireActual("react-native-notify-kit/dist/types/Notification.js"),
+  ...jest.requireActual("react-native-notify-kit/dist/types/NotificationAndroid.js"),
+  default: mockModule(() => mockPhone.service.notifyKit),
+}));
+jest.mock("expo", () => ({
+  ...jest.requireActual("expo"),
+  isRunningInExpoGo: () => mockPhone.service.isExpoGo,
+  reloadAppAsync: () => mockPhone.bridge.call("reloadAppAsync", () => (mockPhone.reloadCount += 1)),
+}));
+jest.mock("expo-font", () => {
+  const actual = jest.requireActual("expo-font");
+  const loadAsync = (fonts: object): Promise<unknown> =>
+    Promise.all([actual.loadAsync(fonts), mockPhone.bridge.call("loadFonts", () => {})]);
+  return { ...actual, loadAsync };
+});
 jest.mock("expo-keep-awake", () => ({
   useKeepAwake: () =>
     jest.requireActual("react").useEffect(() => {
@@ -63,7 +84,7 @@ jest.mock("../assets/sounds/finish.wav", () => "finish");
 jest.mock("../assets/sounds/heartbeat.wav", () => "heartbeat");
 
 Object.defineProperties(AppState, {
-  currentState: { get: () => (mockPhone.system.isForeground ? "active" : "background") },
+  currentState: { get: () => mockPhone.system.appState },
   addEventListener: {
     value: (_event: string, listener: (status: string) => void) => {
       // NativeWind listens as it is imported, before there is a phone.
@@ -73,4 +94,13 @@ Object.defineProperties(AppState, {
   },
 });
 
+Vibration.vibrate = (pattern) => mockPhone.vibrate(pattern as number[]);
+
+const { warn } = console;
+console.warn = (message, ...rest) => {
+  if (String(message).startsWith("[couch-10k]")) mockPhone.warnings.push(message);
+  else warn(message, ...rest);
+};
+
 beforeEach(takeNewPhone);
+afterEach(() => expect(mockPhone.service.crashes).toEqual([]));

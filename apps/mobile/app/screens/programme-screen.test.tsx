@@ -68,7 +68,7 @@ test("a screen reader resets a day through its action, which leaves a live worko
 test("a failed save shows its toast for a while, over the summary too", async () => {
   await openApp();
   await startNextWorkout();
-  phone.storage.writesLeft = 0;
+  phone.storage.fillUp();
   await tap("End");
   await tap("Mark as complete");
   expect(screen.getByRole("alert")).toHaveTextContent("Couldn't save progress");
@@ -76,13 +76,16 @@ test("a failed save shows its toast for a while, over the summary too", async ()
   expect(screen.queryByRole("alert")).toBeNull();
 });
 
-test("a key that cannot be read shows the cause, and Try again opens the app", async () => {
+test.each([
+  ["throws", "getItem failed"],
+  ["never answers", "The phone did not answer in time."],
+])("a read that %s shows the cause, and Try again opens the app", async (fault, cause) => {
   phone.storage.seed({ completions: completionsOf("w01d1") });
-  phone.storage.unreadableKey = "completions";
+  phone.storage.faultOf = (_, key) => (key === "completions" ? fault : undefined);
   await openApp();
-  expect(screen.getByText("disk I/O error")).toBeOnTheScreen();
+  expect(screen.getByText(cause)).toBeOnTheScreen();
   expect(phone.storage.writes).toEqual([]);
-  phone.storage.unreadableKey = null;
+  phone.storage.recover();
   await tap("Try again");
   expect(button("Continue: Week 1 · Day 2")).toBeOnTheScreen();
 });

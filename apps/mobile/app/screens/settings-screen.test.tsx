@@ -25,14 +25,14 @@ test("the switches are remembered, and About gives the version", async () => {
 });
 
 test("the notification status leads to system settings, and is fresh on return", async () => {
-  phone.notifications.permission = "denied";
+  phone.permission.state = "denied";
   await openApp();
   await openSettings();
   expect(screen.getByText(/^Not allowed\./)).toBeOnTheScreen();
   await tap("Open system settings");
   expect(phone.pagesOpened).toEqual(["system settings"]);
   await onPhone(phone.lock);
-  phone.notifications.permission = "granted";
+  phone.permission.state = "granted";
   await onPhone(phone.unlock);
   expect(screen.getByText(/^Allowed\./)).toBeOnTheScreen();
 });

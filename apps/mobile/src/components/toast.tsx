@@ -9,18 +9,17 @@ import { AppText } from "./app-text";
 const SHOWN_FOR_MS = 6000;
 
 interface ToastProps {
-  /** A new object starts the time again. */
-  toast: { message: string };
+  message: string;
   onExpire: () => void;
 }
 
 /** A snackbar. It sits at the top, because the foot of each screen holds its main control. */
-export function Toast({ toast, onExpire }: ToastProps): ReactElement {
-  useVoiceOverAnnouncement(toast.message);
+export function Toast({ message, onExpire }: ToastProps): ReactElement {
+  useVoiceOverAnnouncement(message);
   useEffect(() => {
     const timer = setTimeout(onExpire, SHOWN_FOR_MS);
     return () => clearTimeout(timer);
-  }, [toast, onExpire]);
+  }, [message, onExpire]);
 
   return (
     <View
@@ -28,7 +27,7 @@ export function Toast({ toast, onExpire }: ToastProps): ReactElement {
       style={{ top: useSafeAreaInsets().top + 64 }}
     >
       <AppText role="alert" aria-live="assertive" color="page">
-        {toast.message}
+        {message}
       </AppText>
     </View>
   );

@@ -1,17 +1,41 @@
+import { startSystemTimer } from "./system-timer";
+
 export interface Clock {
   /** Wall time in epoch ms. The runner or the network can change it. */
   now(): number;
-  /** Never goes back, but may stand still while the phone sleeps. */
+  /** Never goes back, but stands still while the phone sleeps. */
   monotonic(): number;
-  /** Returns a function that calls the timer off. Android stops timers in the background. */
+  /** Returns a function that calls the timer off. */
   after(ms: number, callback: () => void): () => void;
+  /** Fires the timers that the system has held back, so that any event can drive them. */
+  runOverdue(): void;
 }
 
-export const systemClock: Clock = {
-  now: () => Date.now(),
-  monotonic: () => performance.now(),
-  after(ms, callback) {
-    const timer = setTimeout(callback, ms);
-    return () => clearTimeout(timer);
-  },
-};
+export function createClock(): Clock {
+  const dueTimes = new Map<() => void, number>();
+
+  function runOverdue(): void {
+    for (const [fire, dueAt] of [...dueTimes]) {
+      if (dueAt <= performance.now() && dueTimes.has(fire)) fire();
+    }
+  }
+
+  function after(ms: number, callback: () => void): () => void {
+    function fire(): void {
+      callOff();
+      callback();
+    }
+    function callOff(): void {
+      dueTimes.delete(fire);
+      stopSystemTimer();
+    }
+    dueTimes.set(fire, performance.now() + ms);
+    const stopSystemTimer = startSystemTimer(ms, () => {
+      fire();
+      runOverdue();
+    });
+    return callOff;
+  }
+
+  return { now: () => Date.now(), monotonic: () => performance.now(), after, runOverdue };
+}

@@ -6,7 +6,7 @@ import {
   workoutAt,
   workoutById,
 } from "@couch-10k/plan";
-import { completionOf, isLive } from "@couch-10k/timer";
+import { completionOf } from "@couch-10k/timer";
 import { v4 as uuid } from "uuid";
 
 import type { Saved } from "./state";
@@ -14,17 +14,20 @@ import type { Saved } from "./state";
 type Standing = Pick<Saved, "completions" | "progress">;
 
 /** Gives a finished session its checkmark and moves the position on. Safe to repeat. */
-export function credit({ completions, progress }: Standing, session: Saved["session"]): Standing {
+export function withCompletionOf(
+  session: Saved["session"],
+  { completions, progress }: Standing,
+): Standing {
   if (session?.state !== "finished") return { completions, progress };
   const { workoutId } = session;
   const completion = completionOf(session, completions[workoutId]?.id ?? uuid());
-  const credited = { ...completions, [workoutId]: completion };
-  return { completions: credited, progress: positionAfter(workoutById(workoutId), credited) };
+  const ticked = { ...completions, [workoutId]: completion };
+  return { completions: ticked, progress: positionAfter(workoutById(workoutId), ticked) };
 }
 
 /** Completes what a kill between two writes left half done. */
-export function mend(saved: Saved): Standing {
-  const { completions, progress } = credit(saved, saved.session);
+export function repairedAfterKill(saved: Saved): Standing {
+  const { completions, progress } = withCompletionOf(saved.session, saved);
   const current = workoutAt(progress);
   return {
     completions,
@@ -32,11 +35,9 @@ export function mend(saved: Saved): Standing {
   };
 }
 
-export function withoutWorkouts(saved: Saved, workouts: readonly PlanWorkout[]): Partial<Saved> {
+export function withoutWorkouts(standing: Standing, workouts: readonly PlanWorkout[]): Standing {
   const completions = Object.fromEntries(
-    Object.entries(saved.completions).filter(([id]) => !workouts.includes(workoutById(id))),
+    Object.entries(standing.completions).filter(([id]) => !workouts.includes(workoutById(id))),
   );
-  // A finished session would bring its checkmark back at the next launch.
-  const session = isLive(saved.session) ? saved.session : null;
-  return { session, completions, progress: earliestIncomplete(completions) };
+  return { completions, progress: earliestIncomplete(completions) };
 }

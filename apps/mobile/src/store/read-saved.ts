@@ -1,51 +1,67 @@
-import * as v from "@badrap/valita";
+import type * as v from "@badrap/valita";
 import { type Completions, positionAfter, type Progress, workoutById } from "@couch-10k/plan";
-import isEqual from "fast-deep-equal";
+import type { ActiveSession } from "@couch-10k/timer";
 
-import { completionSchema, progressSchema, sessionSchema, settingsSchema } from "./schemas";
+import { logFailure } from "@/src/lib/log";
+
+import { salvageCompletions, salvageSettings } from "./salvage";
+import { completionsSchema, progressSchema, sessionSchema, settingsSchema } from "./schemas";
 import { FIRST_LAUNCH, type Saved, type SavedKey } from "./state";
 
 export type StoredTexts = Record<SavedKey, string | null>;
 
-export const SAVED_KEYS = Object.keys(FIRST_LAUNCH) as SavedKey[];
+/** No release stores anything near this deep, and engines differ in how deep they can parse. */
+const DEEPEST_NESTING = 20;
 
-/** Null if the text is missing, is not JSON or does not fit. Unknown fields are left out. */
-function parse<T>(schema: v.Type<T>, text: string | null): T | null {
-  try {
-    return schema.parse(JSON.parse(text ?? ""), { mode: "strip" });
-  } catch {
-    return null;
-  }
+const isDeeperThan = (levels: number, value: unknown): boolean =>
+  typeof value === "object" &&
+  value !== null &&
+  (levels === 0 || Object.values(value).some((inner) => isDeeperThan(levels - 1, inner)));
+
+interface Reading<T> {
+  readonly value: T;
+  readonly isDamaged: boolean;
 }
 
-/** Broken JSON is read one `{…}` at a time, so a cut-off file loses only the record that was cut. */
-function salvageCompletions(text: string | null): Completions {
-  const whole = parse(v.record(), text);
-  const records = whole
-    ? Object.values(whole).map((record) => JSON.stringify(record))
-    : (text?.match(/\{[^{}]*\}/g) ?? []);
-  const valid = records.flatMap((record) => parse(completionSchema, record) ?? []);
-  return Object.fromEntries(valid.map((completion) => [completion.workoutId, completion]));
+/** Unknown fields are left out. `salvage` is given damaged text, or none for a missing key. */
+function read<T>(schema: v.Type<T>, text: string | null, salvage: (text: string) => T): Reading<T> {
+  if (text === null) return { value: salvage(""), isDamaged: false };
+  try {
+    const json: unknown = JSON.parse(text);
+    const value = schema.parse(json, { mode: "strip" });
+    return { value, isDamaged: isDeeperThan(DEEPEST_NESTING, json) };
+  } catch (error) {
+    logFailure("understand saved data", error);
+    return { value: salvage(text), isDamaged: true };
+  }
 }
 
 function positionAfterLatest(completions: Completions): Progress {
   const [latest] = Object.values(completions).sort((a, b) =>
-    b.completedAt.localeCompare(a.completedAt),
+    (b.completedAt ?? "").localeCompare(a.completedAt ?? ""),
   );
   return latest ? positionAfter(workoutById(latest.workoutId), completions) : FIRST_LAUNCH.progress;
 }
 
-/** Keeps all that is valid. A key is damaged if anything in its text had to be left behind. */
+export const readSession = (text: string | null): Reading<ActiveSession | null> =>
+  read<ActiveSession | null>(sessionSchema.nullable(), text, () => null);
+
+/** Keeps all that can be understood, and names the keys that held anything else. */
 export function readSaved(texts: StoredTexts): { saved: Saved; damagedKeys: SavedKey[] } {
-  const completions = salvageCompletions(texts.completions);
-  const saved: Saved = {
+  const completions = read<Completions>(completionsSchema, texts.completions, salvageCompletions);
+  const readings = {
     completions,
-    progress: parse(progressSchema, texts.progress) ?? positionAfterLatest(completions),
-    settings: parse(settingsSchema, texts.settings) ?? FIRST_LAUNCH.settings,
-    session: parse(sessionSchema, texts.session),
+    progress: read(progressSchema, texts.progress, () => positionAfterLatest(completions.value)),
+    settings: read(settingsSchema, texts.settings, salvageSettings),
+    session: readSession(texts.session),
   };
-  const isIntact = (key: SavedKey): boolean =>
-    texts[key] === null ||
-    (saved[key] !== null && isEqual(saved[key], parse(v.unknown(), texts[key])));
-  return { saved, damagedKeys: SAVED_KEYS.filter((key) => !isIntact(key)) };
+  return {
+    saved: {
+      completions: completions.value,
+      progress: readings.progress.value,
+      settings: readings.settings.value,
+      session: readings.session.value,
+    },
+    damagedKeys: (Object.keys(readings) as SavedKey[]).filter((key) => readings[key].isDamaged),
+  };
 }

@@ -3,29 +3,33 @@ import { PLAN, WEEKS } from "@couch-10k/plan";
 
 import { FIRST_LAUNCH } from "./state";
 
-const LATEST_DATE_MS = 8.64e15;
+/** From 2001 to 2286 a time has thirteen digits, so one that has lost or gained a digit shows. */
+const FIRST_EPOCH_MS = 1e12;
+const LAST_EPOCH_MS = 1e13 - 1;
 const LONGEST_DAY_SEC = 86_400;
 
 const wholeNumber = (min: number, max: number): v.Type<number> =>
   v.number().assert((value) => Number.isInteger(value) && value >= min && value <= max);
 
-/** One bad switch must not cost the runner the other. */
-const switchOr = (fallback: boolean): v.Type<boolean> =>
-  v
-    .unknown()
-    .optional()
-    .map((value) => (typeof value === "boolean" ? value : fallback));
+const epochMs = wholeNumber(FIRST_EPOCH_MS, LAST_EPOCH_MS);
+const durationMs = wholeNumber(0, LAST_EPOCH_MS);
 
-const workoutId = v.union(...PLAN.map(({ id }) => v.literal(id)));
-const epochMs = wholeNumber(1, LATEST_DATE_MS);
+export const workoutIdSchema = v.union(...PLAN.map(({ id }) => v.literal(id)));
 
 export const completionSchema = v.object({
   id: v.string().assert((id) => id !== ""),
-  workoutId,
-  completedAt: v.string().assert((text) => new Date(text).toJSON() === text),
-  elapsedSec: wholeNumber(0, LONGEST_DAY_SEC),
+  workoutId: workoutIdSchema,
+  completedAt: v
+    .string()
+    .assert((text) => new Date(text).toJSON() === text)
+    .optional(),
+  elapsedSec: wholeNumber(0, LONGEST_DAY_SEC).optional(),
   markedManually: v.boolean(),
 });
+
+export const completionsSchema = v
+  .record(completionSchema)
+  .assert((all) => Object.entries(all).every(([key, { workoutId }]) => key === workoutId));
 
 export const progressSchema = v.object({
   currentWeek: wholeNumber(1, WEEKS.length),
@@ -33,17 +37,18 @@ export const progressSchema = v.object({
 });
 
 export const settingsSchema = v.object({
-  voiceOn: switchOr(FIRST_LAUNCH.settings.voiceOn),
-  soundOn: switchOr(FIRST_LAUNCH.settings.soundOn),
+  voiceOn: v.boolean().optional(() => FIRST_LAUNCH.settings.voiceOn),
+  soundOn: v.boolean().optional(() => FIRST_LAUNCH.settings.soundOn),
 });
 
 export const sessionSchema = v
   .object({
-    workoutId,
+    workoutId: workoutIdSchema,
     state: v.union(v.literal("running"), v.literal("paused"), v.literal("finished")),
     startedAt: epochMs,
-    accumulatedPausedMs: wholeNumber(0, LATEST_DATE_MS),
+    accumulatedPausedMs: durationMs,
     pausedAt: epochMs.nullable(),
+    skippedMs: durationMs.optional(() => 0),
     scheduledNotificationIds: v.array(v.string()),
   })
   .assert(({ state, pausedAt }) => (state === "running") === (pausedAt === null));

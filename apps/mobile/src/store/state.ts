@@ -16,28 +16,34 @@ export interface Saved {
 
 export type SavedKey = keyof Saved;
 
-export type Permission = "granted" | "undetermined" | "denied";
+/** `unknown` means that the system was asked and has never answered. */
+export type Permission = "granted" | "undetermined" | "denied" | "unknown";
 
-/** Why the session last changed, which decides whether the change is cued. */
-export interface Move {
-  readonly kind: "launch" | "start" | "pause" | "resume" | "skip" | "stop" | "timeUp" | "clock";
-  readonly at: number;
+/** What the cues report about themselves, for the Timer to show. */
+export interface CueHealth {
+  readonly schedulingFailed: boolean;
+  readonly soundFailed: boolean;
+  /** Whether a locked phone would give all the cues that are switched on. */
+  readonly isReadyForPocket: boolean;
 }
 
-export type ScreenRequest = { name: "Timer" } | { name: "Programme"; week: number };
+export interface UndoableSkip {
+  readonly skippedMs: number;
+  readonly until: number;
+}
 
-export interface TrainerState extends Saved {
+export interface TrainerState extends Saved, CueHealth {
   readonly loading: { status: "pending" | "ready" } | { status: "failed"; cause: string };
-  readonly lastMove: Move;
+  /** Stays `failed` through the retries, until one works. */
+  readonly saving: "done" | "busy" | "failed";
   /** What the screens show. It stands still in the background, so nothing renders there. */
   readonly elapsedSec: number;
+  readonly undoableSkips: readonly UndoableSkip[];
   readonly isForeground: boolean;
-  /** Null until the system has answered. */
+  /** Null while the first answer is awaited. */
   readonly permission: Permission | null;
-  readonly schedulingFailed: boolean;
-  /** Each request and each toast is a new object, so that a repeat is seen too. */
-  readonly screenRequest: ScreenRequest | null;
-  readonly toast: { message: string } | null;
+  /** The first is on show, and the rest wait their turn. */
+  readonly toasts: readonly string[];
 }
 
 export const hasReturned = (next: TrainerState, previous: TrainerState): boolean =>
@@ -53,11 +59,13 @@ export const FIRST_LAUNCH: Saved = {
 export const INITIAL_STATE: TrainerState = {
   ...FIRST_LAUNCH,
   loading: { status: "pending" },
-  lastMove: { kind: "launch", at: 0 },
+  saving: "done",
   elapsedSec: 0,
+  undoableSkips: [],
   isForeground: true,
   permission: null,
   schedulingFailed: false,
-  screenRequest: null,
-  toast: null,
+  soundFailed: false,
+  isReadyForPocket: false,
+  toasts: [],
 };

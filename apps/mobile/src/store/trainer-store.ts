@@ -1,14 +1,16 @@
-import { type PlanWorkout, workoutById } from "@couch-10k/plan";
+import { PLAN, type PlanWorkout, workoutById } from "@couch-10k/plan";
 import * as timer from "@couch-10k/timer";
+import isEqual from "fast-deep-equal";
+import createEmitter, { type Emitter } from "mitt";
 import { createStore, type StoreApi } from "zustand";
 
 import type { Clock } from "@/src/lib/clock";
 
-import { mend, withoutWorkouts } from "./progress-changes";
+import type { MoveKind, TrainerEvents } from "./events";
+import { repairedAfterKill, withoutWorkouts } from "./progress-changes";
 import {
-  FIRST_LAUNCH,
+  type CueHealth,
   INITIAL_STATE,
-  type Move,
   type Permission,
   type Settings,
   type TrainerState,
@@ -20,12 +22,14 @@ const DOUBLE_TAP_MS = 400;
 export interface Actions {
   /** Takes over from the last run of the app, once its data is in the store. */
   launch(): void;
+  /** Brings the state up to the present, ahead of the store's own timer. */
   tick(): void;
   /** Replaces another live workout, or returns to this one if it is the live one. */
   start(workoutId: string): void;
   pause(): void;
   resume(): void;
   skip(): void;
+  undoSkip(): void;
   resetTimer(): void;
   markComplete(): void;
   discard(): void;
@@ -36,32 +40,30 @@ export interface Actions {
   changeSettings(change: Partial<Settings>): void;
   setForeground(isForeground: boolean): void;
   setPermission(permission: Permission): void;
-  recordNotifications(ids: readonly string[], schedulingFailed: boolean): void;
+  reportCueHealth(health: Partial<CueHealth>): void;
+  recordNotifications(ids: readonly string[]): void;
   showToast(message: string): void;
   hideToast(): void;
 }
 
 export interface TrainerStore {
   readonly state: StoreApi<TrainerState>;
+  readonly events: Emitter<TrainerEvents>;
   readonly actions: Actions;
-  /** The moment that the state describes. */
-  asOf(): number;
 }
 
 export function createTrainerStore(clock: Clock): TrainerStore {
   const state = createStore<TrainerState>(() => INITIAL_STATE);
+  const events = createEmitter<TrainerEvents>();
   const { getState, setState } = state;
-  const { catchUp, asOf, put } = createTimekeeper(state, clock);
-  const lastTapAt = { pause: -Infinity, skip: -Infinity };
+  const { catchUp, makeMove, transform } = createTimekeeper(state, events, clock);
+  const lastTapAt = { pause: -Infinity, skip: -Infinity, undo: -Infinity };
 
-  function apply(kind: Move["kind"], transition: Transition): void {
-    const at = catchUp();
-    const { session } = getState();
-    if (session) put(transition(session, at), { kind, at });
-  }
+  const apply = (kind: MoveKind, transition: Transition): void =>
+    transform(kind, catchUp(), transition);
 
   /** Applies the transition unless this is the second half of a double tap. */
-  function tap(button: keyof typeof lastTapAt, kind: Move["kind"], transition: Transition): void {
+  function tap(button: keyof typeof lastTapAt, kind: MoveKind, transition: Transition): void {
     if (clock.monotonic() - lastTapAt[button] < DOUBLE_TAP_MS) return;
     apply(kind, (session, now) => {
       const next = transition(session, now);
@@ -70,21 +72,35 @@ export function createTrainerStore(clock: Clock): TrainerStore {
     });
   }
 
-  function clearSessionIf(fits: (session: timer.ActiveSession) => boolean): void {
+  const showWeek = (week: number): void =>
+    events.emit("screenRequest", { name: "Programme", week });
+
+  function clearSession(kind: MoveKind, fits: (session: timer.ActiveSession) => boolean): void {
     const at = catchUp();
     const { session } = getState();
     if (!session || !fits(session)) return;
-    put(null, { kind: "stop", at });
-    setState({ screenRequest: { name: "Programme", week: workoutById(session.workoutId).week } });
+    makeMove({ kind, at, session: null });
+    showWeek(workoutById(session.workoutId).week);
   }
 
   function openTimer(): void {
-    if (getState().session) setState({ screenRequest: { name: "Timer" } });
+    if (getState().session) events.emit("screenRequest", { name: "Timer" });
+  }
+
+  function resetWorkouts(workouts: readonly PlanWorkout[]): void {
+    // A finished session would bring its checkmark back at the next launch.
+    apply("done", (session) => (timer.isLive(session) ? session : null));
+    setState(withoutWorkouts(getState(), workouts));
+    if (workouts[0]) showWeek(workouts[0].week);
+  }
+
+  function setIfChanged(change: Partial<TrainerState>): void {
+    if (!isEqual({ ...getState(), ...change }, getState())) setState(change);
   }
 
   const actions: Actions = {
     launch() {
-      setState(mend(getState()));
+      setState(repairedAfterKill(getState()));
       catchUp();
     },
     tick: catchUp,
@@ -92,43 +108,46 @@ export function createTrainerStore(clock: Clock): TrainerStore {
       const at = catchUp();
       const { session } = getState();
       if (session?.state === "finished") return;
-      if (session?.workoutId !== workoutId) put(timer.start(workoutId, at), { kind: "start", at });
+      if (session?.workoutId !== workoutId) {
+        makeMove({ kind: "start", at, session: timer.start(workoutId, at) });
+      }
       openTimer();
     },
     pause: () => tap("pause", "pause", timer.pause),
     resume: () => tap("pause", "resume", timer.resume),
     skip: () => tap("skip", "skip", timer.skip),
+    undoSkip: () =>
+      tap("undo", "undo", (session) => {
+        const last = getState().undoableSkips.at(-1);
+        return last ? timer.undoSkip(session, last.skippedMs) : session;
+      }),
     resetTimer: () => apply("stop", timer.reset),
     markComplete: () => apply("stop", timer.finish),
-    discard: () => clearSessionIf(timer.isLive),
-    closeSummary: () => clearSessionIf((session) => session.state === "finished"),
+    discard: () => clearSession("stop", timer.isLive),
+    closeSummary: () => clearSession("done", (session) => session.state === "finished"),
     openTimer,
-    resetWorkouts(workouts) {
-      catchUp();
-      setState(withoutWorkouts(getState(), workouts));
-    },
+    resetWorkouts,
     resetAll() {
       apply("stop", () => null);
-      const { completions, progress } = FIRST_LAUNCH;
-      setState({ completions, progress, screenRequest: { name: "Programme", week: 1 } });
+      resetWorkouts(PLAN);
+      events.emit("resetAll");
     },
     changeSettings: (change) => setState({ settings: { ...getState().settings, ...change } }),
     setForeground(isForeground) {
       if (isForeground === getState().isForeground) return;
-      // Before the change, so that a cue is judged by where the app was when it fell due.
-      catchUp();
       setState({ isForeground });
       catchUp();
       if (isForeground && getState().session?.state === "running") openTimer();
     },
-    setPermission: (permission) => setState({ permission }),
-    recordNotifications(scheduledNotificationIds, schedulingFailed) {
+    setPermission: (permission) => setIfChanged({ permission }),
+    reportCueHealth: setIfChanged,
+    recordNotifications(scheduledNotificationIds) {
       const { session } = getState();
-      setState({ schedulingFailed, session: session && { ...session, scheduledNotificationIds } });
+      setIfChanged({ session: session && { ...session, scheduledNotificationIds } });
     },
-    showToast: (message) => setState({ toast: { message } }),
-    hideToast: () => setState({ toast: null }),
+    showToast: (message) => setIfChanged({ toasts: [...new Set([...getState().toasts, message])] }),
+    hideToast: () => setState({ toasts: getState().toasts.slice(1) }),
   };
 
-  return { state, actions, asOf };
+  return { state, events, actions };
 }

@@ -1,71 +1,94 @@
-import type { AudioMetadata, AudioMode, AudioPlayerOptions } from "expo-audio";
+import type { AudioMode, AudioPlayerOptions } from "expo-audio";
 
+import type { Bridge } from "./bridge";
 import { Player, type Room } from "./player";
 import { IS_ANDROID, type System } from "./system";
 
-const ANDROID_AUDIO_WITHOUT_SERVICE_MS = 180_000;
-
+/** The app's players, beside the runner's music, which plays throughout. */
 export class AudioSystem implements Room {
   players: Player[] = [];
-  /** Android's media card, which is also its foreground service. */
-  lockScreen: AudioMetadata | null = null;
+  playedMs = 0;
+  /** Whether the music was ever paused or lowered. */
   wasMusicDisturbed = false;
+  /** Android's audio focus. A request made in a call waits, and is granted when the call ends. */
+  focus: "none" | "waiting" | "held" = "none";
 
   private mode: Partial<AudioMode> = {};
-  private interrupted: Player[] | null = null;
+  private interrupted: Player[] = [];
 
-  constructor(private readonly system: System) {}
+  constructor(
+    private readonly system: System,
+    private readonly bridge: Bridge,
+  ) {}
 
   get playing(): string[] {
     return this.players.filter((player) => player.playing).map((player) => player.source);
   }
 
-  admit(): boolean {
-    if (this.interrupted) throw new Error("Session activation failed");
-    if (this.mode.interruptionMode !== "mixWithOthers") this.wasMusicDisturbed = true;
+  /** Android sends them to whichever began last of the apps that are playing. */
+  get earbudButtonsGoTo(): "app" | "music" {
+    return IS_ANDROID && this.playing.length > 0 ? "app" : "music";
+  }
+
+  playerOf(source: string): Player | undefined {
+    return this.players.find((player) => player.source === source);
+  }
+
+  admit(): void {
+    if (!IS_ANDROID && this.system.isInCall) throw new Error("Session activation failed");
+  }
+
+  isAudible(): boolean {
     return !this.system.isSilenced || (this.mode.playsInSilentMode ?? IS_ANDROID);
   }
 
-  allowsBackgroundAudio(): boolean {
-    if (this.system.isForeground) return true;
-    if (!this.mode.shouldPlayInBackground) return false;
-    const awayMs = performance.now() - this.system.leftForegroundAt;
-    return !IS_ANDROID || this.lockScreen !== null || awayMs < ANDROID_AUDIO_WITHOUT_SERVICE_MS;
+  allowsAudioNow(): boolean {
+    return IS_ANDROID || this.system.isForeground || this.mode.shouldPlayInBackground === true;
   }
 
-  /** As unplugged headphones do on iOS, and an earbud's button may on Android. */
-  pauseAll(): void {
-    this.players.forEach((player) => player.pause());
+  noteStart(): void {
+    if (this.mode.interruptionMode === "mixWithOthers") return;
+    this.wasMusicDisturbed = true;
+    if (IS_ANDROID && this.focus === "none") this.focus = this.system.isInCall ? "waiting" : "held";
+  }
+
+  noteStop(playedMs: number): void {
+    this.playedMs += playedMs;
+    if (this.focus === "held" && this.playing.length === 0) this.focus = "none";
+  }
+
+  /** Only iOS pauses the app's players for it. */
+  unplugHeadphones(): void {
+    if (!IS_ANDROID) this.players.forEach((player) => player.stop());
   }
 
   /** A mixing Android player holds no audio focus, so it is not told of a call. */
-  beginCall(): void {
-    if (IS_ANDROID) return;
-    this.interrupted = this.players.filter((player) => player.playing);
-    this.pauseAll();
+  interrupt(): void {
+    this.interrupted = IS_ANDROID ? [] : this.players.filter((player) => player.playing);
+    this.interrupted.forEach((player) => player.stop());
   }
 
-  endCall(): void {
-    const interrupted = this.interrupted ?? [];
-    this.interrupted = null;
-    interrupted.forEach((player) => player.sound());
+  endInterruption(shouldResume: boolean): void {
+    if (this.focus === "waiting") this.focus = "held";
+    for (const player of this.interrupted.splice(0)) if (shouldResume) player.sound();
   }
 
   endProcess(): void {
-    this.pauseAll();
-    this.players = [];
-    this.interrupted &&= [];
-    this.lockScreen = null;
+    this.players.splice(0).forEach((player) => player.stop(null));
+    this.interrupted = [];
+    this.focus = "none";
     this.mode = {};
   }
 
   /** What stands in for the functions of expo-audio. */
   readonly api = {
-    setAudioModeAsync: (mode: AudioMode) => this.system.call(() => (this.mode = mode)),
-    createAudioPlayer: (source: string, options: AudioPlayerOptions) => {
-      const player = new Player(this.system, this, source, options);
-      this.players.push(player);
-      return player;
-    },
+    setAudioModeAsync: (mode: AudioMode) =>
+      this.bridge.call("setAudioModeAsync", () => (this.mode = mode)),
+    createAudioPlayer: (source: string, options: AudioPlayerOptions) =>
+      this.bridge.ask("createAudioPlayer", () => {
+        const player = new Player(this.system, this.bridge, this, source, options);
+        this.players.push(player);
+        return player;
+      }),
   };
 }

@@ -1,5 +1,8 @@
+import { AndroidService } from "./android-service";
 import { AudioSystem } from "./audio-system";
+import { Bridge } from "./bridge";
 import { NotificationCentre } from "./notification-centre";
+import { PermissionSystem } from "./permission-system";
 import { SpeechEngine } from "./speech-engine";
 import { Storage } from "./storage";
 import { IS_ANDROID, type Perceived, System } from "./system";
@@ -7,14 +10,22 @@ import { IS_ANDROID, type Perceived, System } from "./system";
 /** An iPhone or an Android phone, by Jest preset, as the libraries' sources describe them. */
 class Phone {
   readonly system = new System();
-  readonly notifications = new NotificationCentre(this.system);
-  readonly audio = new AudioSystem(this.system);
-  readonly speech = new SpeechEngine(this.system);
-  readonly storage = new Storage(this.system);
+  readonly bridge = new Bridge(this.system);
+  readonly permission = new PermissionSystem(this.system, this.bridge);
+  readonly notifications = new NotificationCentre(this.system, this.bridge, this.permission);
+  readonly audio = new AudioSystem(this.system, this.bridge);
+  readonly speech = new SpeechEngine(this.system, this.bridge, this.audio);
+  readonly service = new AndroidService(this.system, this.bridge);
+  readonly storage = new Storage(this.bridge);
+  /** What the app has written to the phone's log. */
+  readonly warnings: string[] = [];
   readonly pagesOpened: string[] = [];
   keepAwakeCount = 0;
+  reloadCount = 0;
 
+  now = (): number => this.system.now();
   pass = (ms: number): Promise<void> => this.system.pass(ms);
+  passUntil = (at: number): Promise<void> => this.pass(at - this.now());
   lock = (): void => this.system.setForeground(false);
   unlock = (): void => this.system.setForeground(true);
 
@@ -22,12 +33,15 @@ class Phone {
     this.kill();
     this.system.process = {};
     this.system.isForeground = true;
+    this.system.stir();
   }
 
   kill(): void {
     this.system.endProcess();
     this.audio.endProcess();
-    void this.speech.api.stop();
+    this.service.endProcess();
+    this.speech.cutOff();
+    this.speech.isShutDown = false;
     this.notifications.handler = null;
     this.notifications.tapListeners = [];
   }
@@ -35,7 +49,27 @@ class Phone {
   /** Android loses the app's alarms with it. */
   forceStop(): void {
     this.kill();
-    if (IS_ANDROID) this.notifications.pending.forEach((_, id) => this.notifications.cancel(id));
+    if (IS_ANDROID) this.notifications.loseAlarms();
+  }
+
+  /** Android destroys the activity, and JS lives on. A test that shows screens unmounts them too. */
+  swipeAway(): void {
+    this.lock();
+    this.service.dropWakeLock();
+    this.speech.cutOff();
+    this.speech.isShutDown = true;
+  }
+
+  /** An alarm or Siri is the same to iOS. */
+  beginCall(): void {
+    this.system.isInCall = true;
+    this.audio.interrupt();
+    if (!IS_ANDROID) this.speech.cutOff();
+  }
+
+  endCall({ shouldResume = true } = {}): void {
+    this.system.isInCall = false;
+    this.audio.endInterruption(shouldResume);
   }
 
   tapNotification(): void {
@@ -45,6 +79,26 @@ class Phone {
 
   moveClock(ms: number): void {
     jest.setSystemTime(Date.now() + ms);
+    this.notifications.followClock();
+  }
+
+  /** expo-haptics, which iOS ignores in the background and in a call. */
+  giveHaptic(style: string): Promise<void> {
+    const { system } = this;
+    return this.bridge.call("impactAsync", () => {
+      const isIgnored = !IS_ANDROID && (!system.isForeground || system.isInCall);
+      if (!isIgnored) system.perceive("vibration", style, "app");
+    });
+  }
+
+  /** React Native's Vibration on Android. */
+  vibrate(pattern: number[]): void {
+    const { system } = this;
+    this.bridge.command("vibrate", () => {
+      const isAllowed = system.isForeground || (IS_ANDROID && this.service.card !== null);
+      const isDropped = system.isSilenced && pattern.length <= 3;
+      if (isAllowed && !isDropped) system.perceive("vibration", pattern.join(), "app");
+    });
   }
 
   /** What of one kind has reached the runner, from `since` on. */
@@ -58,9 +112,20 @@ class Phone {
 
   /** All that the app holds on the phone. Outside a workout there should be none. */
   get leftovers(): string[] {
-    const { notifications, audio } = this;
-    const service = audio.lockScreen ? ["service"] : [];
-    return [...notifications.pending.keys(), ...notifications.onShow, ...audio.playing, ...service];
+    const { notifications, audio, service } = this;
+    const held = {
+      service: service.isStarted,
+      card: service.card !== null,
+      task: service.openTasks > 0,
+      "wake lock": service.isLockHeld,
+      focus: audio.focus !== "none",
+    };
+    return [
+      ...notifications.pending.keys(),
+      ...notifications.onShow,
+      ...audio.playing,
+      ...Object.entries(held).flatMap(([name, isHeld]) => (isHeld ? name : [])),
+    ];
   }
 }
 
@@ -69,3 +134,6 @@ export let phone: Phone;
 export function takeNewPhone(): void {
   phone = new Phone();
 }
+
+/** What a paused workout holds: on Android, its card with the Resume button. */
+export const HELD_IN_A_PAUSE = IS_ANDROID ? ["service", "card", "task"] : [];

@@ -1,35 +1,40 @@
-import type { AudioMetadata, AudioPlayerOptions, AudioStatus } from "expo-audio";
+import type { AudioPlayerOptions, AudioStatus } from "expo-audio";
 
-import { IS_ANDROID, type System } from "./system";
+import type { Bridge } from "./bridge";
+import { IS_ANDROID, type System, type Timer } from "./system";
 
 const TONE_MS = 480;
-/** Keeps the beats off the whole seconds on which cues fall, which would flatter them. */
-const FIRST_BEAT_MS = 237;
+/** Keeps the status events off the whole seconds on which cues fall, which would flatter them. */
+const FIRST_STATUS_MS = 237;
 
 /** What a player needs from the audio system. */
 export interface Room {
-  lockScreen: AudioMetadata | null;
-  /** Throws if the session cannot start. Returns whether the sound can be heard. */
-  admit(): boolean;
-  allowsBackgroundAudio(): boolean;
+  /** Throws if the session cannot start. */
+  admit(): void;
+  isAudible(): boolean;
+  allowsAudioNow(): boolean;
+  noteStart(player: Player): void;
+  noteStop(playedMs: number): void;
 }
 
 /** expo-audio's player. In tests a source is its file's name. */
 export class Player {
   loop = false;
+  volume = 1;
   playing = false;
-  isBroken = false;
 
+  /** Either way it ignores play() until it is given its source again. */
+  private trouble: "error" | "buffering" | null = null;
   private positionMs = 0;
   private startedAt = 0;
   private playWhenReady = false;
-  private isAudible = true;
-  private timer: ReturnType<typeof setTimeout> | undefined;
+  private timers: Timer[] = [];
   private readonly listeners: ((status: Partial<AudioStatus>) => void)[] = [];
   private readonly process: object | null;
 
   constructor(
     private readonly system: System,
+    private readonly bridge: Bridge,
     private readonly room: Room,
     readonly source: string,
     private readonly options: AudioPlayerOptions,
@@ -41,83 +46,102 @@ export class Player {
     this.listeners.push(listener);
   }
 
-  private emit(error: string | null = null): void {
-    const status = { playing: this.playing, currentTime: this.positionMs / 1000, error };
-    const tell = (): void => this.listeners.forEach((listener) => listener(status));
-    queueMicrotask(() => this.system.runInApp(this.process, tell));
+  private status(): Partial<AudioStatus> {
+    const playedMs = this.playing ? this.system.now() - this.startedAt : 0;
+    const currentTime = (this.positionMs + playedMs) / 1000;
+    return { playing: this.playing, isBuffering: this.trouble === "buffering", currentTime };
   }
 
-  private beat(afterMs: number): void {
-    this.timer = this.system.nativeTimeout(() => {
-      if (!this.room.allowsBackgroundAudio()) return this.fail();
-      this.beat(this.options.updateInterval ?? 500);
+  get currentStatus(): Partial<AudioStatus> {
+    return this.bridge.ask("currentStatus", () => this.status());
+  }
+
+  private emit(extra: Partial<AudioStatus> = {}): void {
+    const status = { ...this.status(), ...extra };
+    const tell = (): void => this.listeners.forEach((listener) => listener(status));
+    this.system.soon(() => this.system.runInApp(this.process, tell));
+  }
+
+  private report(afterMs: number): void {
+    this.timers[0] = this.system.nativeTimeout(() => {
+      if (!this.room.allowsAudioNow()) return this.stop();
+      this.report(this.options.updateInterval ?? 500);
       this.emit();
     }, afterMs);
   }
 
   /** Starts the sound, as play() does and as iOS does by itself after a call. */
   sound(): void {
-    if (this.playing || this.isBroken || (!this.loop && this.positionMs >= TONE_MS)) return;
-    if (!this.room.allowsBackgroundAudio()) return this.fail();
+    const isSpent = !this.loop && this.positionMs >= TONE_MS;
+    if (this.playing || this.trouble || isSpent || !this.room.allowsAudioNow()) return;
     this.playing = true;
-    this.startedAt = performance.now();
-    this.system.countPlaying(1);
+    this.startedAt = this.system.now();
+    this.system.hold(this, true);
+    this.room.noteStart(this);
     this.emit();
-    if (this.loop) return this.beat(FIRST_BEAT_MS);
-    this.timer = this.system.nativeTimeout(() => this.stop(), TONE_MS - this.positionMs);
-    // The tail of an interrupted tone is no cue.
-    if (this.positionMs === 0 && this.isAudible) this.system.perceive("tone", this.source, "app");
+    this.report(FIRST_STATUS_MS);
+    if (this.loop) return;
+    const end = (): void => this.stop({ didJustFinish: true });
+    this.timers[1] = this.system.nativeTimeout(end, TONE_MS - this.positionMs);
+    if (this.volume === 0 || !this.room.isAudible()) return;
+    this.system.perceive("tone", this.positionMs > 0 ? `${this.source} tail` : this.source, "app");
   }
 
-  private stop(error: string | null = null): void {
-    if (this.playing) {
-      clearTimeout(this.timer);
-      this.playing = false;
-      this.positionMs += performance.now() - this.startedAt;
-      this.system.countPlaying(-1);
-    } else if (!error) {
-      return;
-    }
-    this.emit(error);
+  /** Stops the sound, as the system does. With null, no event tells of it. */
+  stop(extra: Partial<AudioStatus> | null = {}): void {
+    if (!this.playing) return;
+    const playedMs = this.system.now() - this.startedAt;
+    this.timers.forEach(clearTimeout);
+    this.playing = false;
+    this.positionMs += playedMs;
+    this.system.hold(this, false);
+    this.room.noteStop(playedMs);
+    if (extra) this.emit(extra);
   }
 
-  fail(): void {
-    this.isBroken = true;
-    this.stop("Source error");
+  breakDown(): void {
+    this.trouble = "error";
+    this.stop(null);
+    this.emit({ error: "Source error" });
   }
 
-  play(): void {
-    this.isAudible = this.room.admit();
-    this.playWhenReady = true;
-    this.sound();
-  }
-
-  pause(): void {
-    this.playWhenReady = false;
+  /** As when the queue of a loop runs empty on iOS. */
+  runDry(): void {
+    this.trouble = "buffering";
     this.stop();
   }
 
-  replace(): void {
-    this.isBroken = false;
-    this.positionMs = 0;
-  }
-
-  seekTo(seconds: number): Promise<void> {
-    return this.system.call(() => {
-      this.positionMs = seconds * 1000;
-      // ExoPlayer is still set to play when a clip ends, so a seek starts it again.
-      if (IS_ANDROID && this.playWhenReady) this.sound();
+  play(): void {
+    this.bridge.command("play", () => {
+      this.room.admit();
+      this.playWhenReady = true;
+      this.sound();
     });
   }
 
-  setActiveForLockScreen(active: boolean, metadata?: AudioMetadata): void {
-    if (!IS_ANDROID) throw new Error("This takes the lock screen from the runner's music");
-    if (active && this.room.lockScreen) throw new Error("Crash: session ID must be unique");
-    if (active && !this.system.isForeground) throw new Error("Crash: no service from background");
-    this.room.lockScreen = active ? { ...metadata } : null;
+  pause(): void {
+    this.bridge.command("pause", () => {
+      this.playWhenReady = false;
+      this.stop();
+    });
   }
 
-  updateLockScreenMetadata(metadata: AudioMetadata): void {
-    this.room.lockScreen &&= metadata;
+  /** ExoPlayer is still set to play when a clip ends, so a seek or a new source starts it again. */
+  private moveTo(positionMs: number): void {
+    const goesOn = this.playing || (IS_ANDROID && this.playWhenReady);
+    this.stop(null);
+    this.positionMs = positionMs;
+    if (goesOn) this.sound();
+  }
+
+  replace(): void {
+    this.bridge.command("replace", () => {
+      this.trouble = null;
+      this.moveTo(0);
+    });
+  }
+
+  seekTo(seconds: number): Promise<void> {
+    return this.bridge.call("seekTo", () => this.moveTo(seconds * 1000));
   }
 }

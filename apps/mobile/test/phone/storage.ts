@@ -1,14 +1,14 @@
-import type { System } from "./system";
+import type { Bridge, Fault } from "./bridge";
 
 export class Storage {
   readonly texts = new Map<string, string>();
   /** The keys written, in order. */
   readonly writes: string[] = [];
-  unreadableKey: string | null = null;
-  /** How many more writes succeed. */
-  writesLeft = Infinity;
+  /** Makes calls fail by their kind and their key. */
+  faultOf: (call: "getItem" | "setItem" | "removeItem", key: string) => Fault | undefined = () =>
+    undefined;
 
-  constructor(private readonly system: System) {}
+  constructor(private readonly bridge: Bridge) {}
 
   seed(values: Record<string, unknown>): void {
     Object.entries(values).forEach(([key, value]) => this.texts.set(key, JSON.stringify(value)));
@@ -18,23 +18,29 @@ export class Storage {
     return JSON.parse(this.texts.get(key) ?? "null");
   }
 
-  private write(key: string, change: () => void): Promise<void> {
-    return this.system.call(() => {
-      if (this.writesLeft <= 0) throw new Error("database or disk is full");
-      this.writesLeft -= 1;
+  /** Setting fails from now on, while reading and removing still work. */
+  fillUp(): void {
+    this.faultOf = (call) => (call === "setItem" ? "throws" : undefined);
+  }
+
+  recover(): void {
+    this.faultOf = () => undefined;
+  }
+
+  private write(call: "setItem" | "removeItem", key: string, change: () => void): Promise<void> {
+    const write = (): void => {
       this.writes.push(key);
       change();
-    });
+    };
+    return this.bridge.call(call, write, this.faultOf(call, key));
   }
 
   /** What stands in for AsyncStorage. */
   readonly api = {
     getItem: (key: string) =>
-      this.system.call(() => {
-        if (key === this.unreadableKey) throw new Error("disk I/O error");
-        return this.texts.get(key) ?? null;
-      }),
-    setItem: (key: string, text: string) => this.write(key, () => this.texts.set(key, text)),
-    removeItem: (key: string) => this.write(key, () => this.texts.delete(key)),
+      this.bridge.call("getItem", () => this.texts.get(key) ?? null, this.faultOf("getItem", key)),
+    setItem: (key: string, text: string) =>
+      this.write("setItem", key, () => this.texts.set(key, text)),
+    removeItem: (key: string) => this.write("removeItem", key, () => this.texts.delete(key)),
   };
 }

@@ -3,9 +3,10 @@ import { Platform } from "react-native";
 export const IS_ANDROID = Platform.OS === "android";
 const START_OF_TESTS = Date.parse("2027-01-06T07:00:00Z");
 
-const IOS_SUSPENDS_AFTER_MS = 5000;
+/** With nothing holding it, iOS suspends the app and Android lets the CPU sleep. */
+const SLEEPS_AFTER_MS = IS_ANDROID ? 1000 : 5000;
 
-/** Something that reached the runner. `at` is true time, whatever the wall clock says. */
+/** Something that reached the runner. `at` is true time, whatever the phone's clocks say. */
 export interface Perceived {
   readonly at: number;
   readonly kind: "tone" | "words" | "vibration" | "notification";
@@ -13,28 +14,34 @@ export interface Perceived {
   readonly from: "app" | "notification";
 }
 
-interface Waiting {
-  readonly isTimer: boolean;
-  readonly run: () => void;
-}
+export type Timer = ReturnType<typeof setTimeout>;
 
-/** The operating system: the app's process, when its code may run, and how slowly calls answer. */
+/** The operating system: the app's process, its clocks, and when its code may run. */
 export class System {
   readonly perceived: Perceived[] = [];
   isSilenced = false;
+  isInCall = false;
   isForeground = false;
+  /** iOS's `inactive`, as under a prompt. */
+  isCovered = false;
   leftForegroundAt = -Infinity;
-  /** How long the next native call takes. Its effect comes at the end, the worst case. */
-  latencyMs = (): number => 0;
+  /** The times that JS has been run in the background. */
+  wakeUps = 0;
   /** Identifies the app's process while there is one. */
   process: object | null = null;
   appStateListeners: ((status: string) => void)[] = [];
-  readonly nativeTimeout: (run: () => void, ms: number) => ReturnType<typeof setTimeout>;
+  /** True time since the test began. */
+  readonly now: () => number;
+  readonly nativeTimeout: (run: () => void, ms: number) => Timer;
 
-  private waiting: Waiting[] = [];
-  private callsDueNow = 0;
-  private playingCount = 0;
-  private fellSilentAt = -Infinity;
+  private readonly holders = new Set<unknown>();
+  /** Native work that takes no time, which `pass` does before the clock moves. */
+  private readonly instantWork: (() => void)[] = [];
+  private untilAwake: (() => void)[] = [];
+  private untilForeground: (() => void)[] = [];
+  private sleepTimer: Timer | undefined;
+  private asleepSince: number | null = null;
+  private sleptMs = 0;
 
   constructor() {
     jest.useRealTimers();
@@ -42,72 +49,92 @@ export class System {
       now: START_OF_TESTS,
       doNotFake: ["setImmediate", "clearImmediate", "nextTick", "queueMicrotask"],
     });
+    this.now = performance.now.bind(performance);
+    performance.now = () => (this.asleepSince ?? this.now()) - this.sleptMs;
+
     const timeout = globalThis.setTimeout;
+    const clear = globalThis.clearTimeout;
+    // A timer that is held back can still be called off.
+    const cleared = new WeakSet<Timer>();
     this.nativeTimeout = timeout;
-    const jsTimeout = (run: () => void, ms?: number): ReturnType<typeof setTimeout> => {
+    const jsTimeout = (run: () => void, ms?: number): Timer => {
       const { process } = this;
-      return timeout(() => (process ? this.runInApp(process, run, true) : run()), ms);
+      const fire = (): unknown => cleared.has(timer) || run();
+      const timer: Timer = timeout(() => {
+        if (!process) run();
+        else if (IS_ANDROID && !this.isForeground) {
+          this.untilForeground.push(() => this.runInApp(process, fire));
+        } else this.runInApp(process, fire);
+      }, ms);
+      return timer;
     };
-    Object.assign(globalThis, { setTimeout: Object.assign(jsTimeout, timeout) });
+    Object.assign(globalThis, {
+      setTimeout: Object.assign(jsTimeout, timeout),
+      clearTimeout: (timer?: Timer) => {
+        if (timer && typeof timer === "object") cleared.add(timer);
+        clear(timer);
+      },
+    });
+  }
+
+  get appState(): string {
+    if (!this.isForeground) return "background";
+    return this.isCovered ? "inactive" : "active";
   }
 
   perceive(kind: Perceived["kind"], what: string, from: Perceived["from"]): void {
-    this.perceived.push({ at: performance.now(), kind, what, from });
+    this.perceived.push({ at: this.now(), kind, what, from });
   }
 
-  /** Android stops JS timers in the background. iOS suspends an app that plays nothing. */
-  private mayRun(isTimer: boolean): boolean {
-    if (this.isForeground) return true;
-    if (IS_ANDROID) return !isTimer;
-    const idleMs = performance.now() - Math.max(this.leftForegroundAt, this.fellSilentAt);
-    return this.playingCount > 0 || idleMs < IOS_SUSPENDS_AFTER_MS;
+  whenAwake(run: () => void): void {
+    if (this.asleepSince === null) run();
+    else this.untilAwake.push(run);
   }
 
   /** Runs JS now, later or, if its process has died, never. */
-  runInApp(process: object | null, run: () => void, isTimer = false): void {
-    if (process !== this.process) return;
-    if (this.mayRun(isTimer)) run();
-    else this.waiting.push({ isTimer, run });
-  }
-
-  private wake(): void {
-    for (const { run, isTimer } of this.waiting.splice(0))
-      this.runInApp(this.process, run, isTimer);
-  }
-
-  countPlaying(change: 1 | -1): void {
-    this.playingCount += change;
-    this.fellSilentAt = performance.now();
-    if (!IS_ANDROID) this.nativeTimeout(() => this.wake(), 0);
-  }
-
-  /** An asynchronous native call. One that a kill overtakes has no effect and never answers. */
-  call<T>(effect: () => T): Promise<T> {
-    const { process } = this;
-    const latencyMs = this.latencyMs();
-    if (latencyMs === 0) this.callsDueNow += 1;
-    return new Promise((resolve, reject) => {
-      this.nativeTimeout(() => {
-        if (latencyMs === 0) this.callsDueNow -= 1;
-        if (process !== this.process) return;
-        try {
-          const result = effect();
-          this.runInApp(process, () => resolve(result));
-        } catch (error) {
-          this.runInApp(process, () => reject(error));
-        }
-      }, latencyMs);
+  runInApp(process: object | null, run: () => void): void {
+    this.whenAwake(() => {
+      if (process !== this.process) return;
+      if (!this.isForeground) this.wakeUps += 1;
+      run();
     });
+  }
+
+  /** Wakes the phone for a moment, as an alarm or a press on the lock screen does. */
+  stir(): void {
+    this.sleptMs += this.now() - (this.asleepSince ?? this.now());
+    this.asleepSince = null;
+    clearTimeout(this.sleepTimer);
+    this.sleepTimer = this.nativeTimeout(() => {
+      if (!this.isForeground && this.holders.size === 0) this.asleepSince = this.now();
+    }, SLEEPS_AFTER_MS);
+    const held = this.untilAwake.splice(0);
+    if (held.length > 0) this.soon(() => held.forEach((run) => run()));
+  }
+
+  /** Playing audio and a wake lock each keep the phone awake. */
+  hold(holder: unknown, isHolding: boolean): void {
+    if (isHolding === this.holders.has(holder)) return;
+    if (isHolding) this.holders.add(holder);
+    else this.holders.delete(holder);
+    this.stir();
+  }
+
+  soon(run: () => void, ms = 0): void {
+    if (ms === 0) this.instantWork.push(run);
+    else this.nativeTimeout(run, ms);
   }
 
   setForeground(isForeground: boolean): void {
     if (isForeground === this.isForeground) return;
-    this.isForeground = isForeground;
-    if (!isForeground) this.leftForegroundAt = performance.now();
+    const overdue = isForeground ? [this.untilAwake, this.untilForeground] : [];
+    const runs = overdue.flatMap((list) => list.splice(0));
+    this.stir();
     // Overdue timers fire before JS hears that it is back.
-    this.wake();
-    const status = isForeground ? "active" : "background";
-    for (const step of IS_ANDROID ? [status] : ["inactive", status]) {
+    runs.forEach((run) => run());
+    this.isForeground = isForeground;
+    if (!isForeground) this.leftForegroundAt = this.now();
+    for (const step of IS_ANDROID ? [this.appState] : ["inactive", this.appState]) {
       this.appStateListeners.forEach((listener) => listener(step));
     }
   }
@@ -115,7 +142,9 @@ export class System {
   endProcess(): void {
     this.process = null;
     this.isForeground = false;
-    this.waiting = [];
+    this.holders.clear();
+    this.untilAwake = [];
+    this.untilForeground = [];
     this.appStateListeners = [];
   }
 
@@ -124,8 +153,10 @@ export class System {
     let hasPassed = false;
     this.nativeTimeout(() => (hasPassed = true), ms);
     await new Promise(setImmediate);
-    while (!hasPassed || this.callsDueNow > 0) {
-      jest.advanceTimersToNextTimer();
+    while (!hasPassed || this.instantWork.length > 0) {
+      const work = this.instantWork.shift();
+      if (work) work();
+      else jest.advanceTimersToNextTimer();
       await new Promise(setImmediate);
     }
   }

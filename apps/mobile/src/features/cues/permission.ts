@@ -1,30 +1,63 @@
+import type { Edge, Outcome } from "@/src/lib/edge";
+import { isUncovered } from "@/src/lib/foreground";
 import { hasReturned, type Permission } from "@/src/store/state";
 import type { TrainerStore } from "@/src/store/trainer-store";
 
 import type { Notifications } from "./domain/ports";
 
-/** Keeps the store's permission current. Returns a function that asks, if there is still a choice. */
+/** How often Start looks whether the prompt that it waits for is really on the screen. */
+const LOOK_FOR_PROMPT_MS = 2000;
+const PROMPT_DEADLINE_MS = 60 * 60_000;
+
+/** Keeps the store's permission current. Returns a function that asks for it, if it is lacking. */
 export function watchPermission(
   { state, actions }: TrainerStore,
   notifications: Notifications,
+  { clock, attempt }: Edge,
 ): () => Promise<void> {
+  let questionCount = 0;
+  let latestAnswered = 0;
   let prompt: Promise<void> | null = null;
 
-  // A system that cannot answer cannot deliver either, and the workout must still start.
-  const record = (answer: Promise<Permission>): Promise<void> =>
-    answer.catch((): Permission => "denied").then(actions.setPermission);
+  /** A failure leaves the last answer standing, and so does the answer to an older question. */
+  function record(question: number, answer: Outcome<Permission>): void {
+    if (!answer.worked) return actions.setPermission(state.getState().permission ?? "unknown");
+    if (question < latestAnswered) return;
+    latestAnswered = question;
+    actions.setPermission(answer.value);
+  }
 
-  void record(notifications.permissionStatus());
+  async function check(): Promise<void> {
+    const question = (questionCount += 1);
+    record(question, await attempt("check the permission", notifications.permissionStatus));
+  }
+
+  /** Waits as long as the runner takes over the prompt, but not for one that never shows. */
+  const ask = (): Promise<void> =>
+    new Promise((resolve) => {
+      let stopLooking = clock.after(LOOK_FOR_PROMPT_MS, function look() {
+        if (isUncovered()) resolve();
+        else stopLooking = clock.after(LOOK_FOR_PROMPT_MS, look);
+      });
+      const limits = { deadlineMs: PROMPT_DEADLINE_MS };
+      void attempt("ask for permission", notifications.requestPermission, limits).then((answer) => {
+        // The runner's own answer is newer than any check that is under way.
+        record((questionCount += 1), answer);
+        stopLooking();
+        resolve();
+      });
+    });
+
+  void check();
   state.subscribe((next, previous) => {
-    if (hasReturned(next, previous)) void record(notifications.permissionStatus());
+    if (hasReturned(next, previous)) void check();
   });
 
+  // Whatever the last answer was: the systems limit their own prompts, and Android misreports that.
   return async () => {
-    const { permission } = state.getState();
-    if (permission === "granted" || permission === "denied") return;
+    if (state.getState().permission === "granted") return;
     // A second tap on Start waits for the same prompt.
-    prompt ??= record(notifications.requestPermission());
-    await prompt;
+    await (prompt ??= ask());
     prompt = null;
   };
 }

@@ -1,24 +1,27 @@
 import { Platform } from "react-native";
 
-import type { Clock } from "@/src/lib/clock";
+import type { Edge } from "@/src/lib/edge";
 import type { TrainerStore } from "@/src/store/trainer-store";
 
-import { createTrack, setAudioMode } from "./device/audio";
+import { setAudioMode } from "./device/audio-mode";
+import { createKeepAlive } from "./device/keep-alive";
 import { createOutputs } from "./device/outputs";
 import { startCueEngine } from "./domain/cue-engine";
 import type { Notifications } from "./domain/ports";
+import { reviveVoiceAfterUnmount } from "./revive-voice";
 
-/** Set to false, a platform's cues in the background come from notifications alone. */
-const HAS_HEARTBEAT = Platform.select({ ios: true, android: true, default: false });
-
-export async function startCues(
-  store: TrainerStore,
-  clock: Clock,
-  notifications: Notifications,
-): Promise<void> {
-  // Should the mode be refused, the foreground cues and the notifications still work.
-  await setAudioMode().catch(() => {});
-  notifications.onTap(store.actions.openTimer);
-  const track = HAS_HEARTBEAT ? createTrack() : null;
-  startCueEngine(store, { clock, notifications, outputs: createOutputs(), track });
+/** Joins the cue engine to this platform's devices. It waits for none of them. */
+export function startCues(store: TrainerStore, notifications: Notifications, edge: Edge): void {
+  const audio = { edge, maySound: setAudioMode(edge) };
+  startCueEngine(store, {
+    edge,
+    notifications,
+    outputs: createOutputs(audio),
+    createKeepAlive: (listener) => createKeepAlive(audio, listener),
+  });
+  notifications.hideInFront();
+  void edge.insist("listen for taps on notifications", () =>
+    notifications.onTap(store.actions.openTimer),
+  );
+  if (Platform.OS === "android") reviveVoiceAfterUnmount(store, edge);
 }

@@ -8,12 +8,9 @@ import {
 
 import type { NotificationSound } from "../domain/ports";
 import type { Delivery } from "./delivery";
+import { VIBRATION_PATTERNS } from "./vibration";
 
-const SIGNALS: Record<Signal, { name: string; vibration: number[] }> = {
-  run: { name: "Run", vibration: [0, 150, 80, 150, 80, 150, 80, 150] },
-  walk: { name: "Walk", vibration: [0, 600, 300, 600] },
-  finish: { name: "Finish", vibration: [0, 150, 80, 150, 80, 1000] },
-};
+const NAMES: Record<Signal, string> = { run: "Run", walk: "Walk", finish: "Finish" };
 
 interface Channel {
   readonly id: string;
@@ -24,7 +21,8 @@ interface Channel {
 
 /** A channel's sound and vibration are fixed once it is made: to change them, change its id. */
 function channelOf({ alert, signal }: NotificationSound): Channel {
-  const { name, vibration } = SIGNALS[signal];
+  const name = NAMES[signal];
+  const vibration = VIBRATION_PATTERNS[signal];
   const id = `${signal}-${alert}`;
   switch (alert) {
     case "tone":
@@ -38,7 +36,7 @@ function channelOf({ alert, signal }: NotificationSound): Channel {
 
 const CHANNELS: Channel[] = [
   channelOf({ alert: "quiet", signal: "run" }),
-  ...(Object.keys(SIGNALS) as Signal[]).flatMap((signal) => [
+  ...(Object.keys(NAMES) as Signal[]).flatMap((signal) => [
     channelOf({ alert: "tone", signal }),
     channelOf({ alert: "vibration", signal }),
   ]),
@@ -58,12 +56,15 @@ export const prepareDelivery = (): Promise<unknown> =>
     ),
   );
 
-export function deliveryOf(fireAtMs: number, sound: NotificationSound): Delivery {
+export function deliveryOf(fireAtMs: number | null, sound: NotificationSound): Delivery {
   const channel = channelOf(sound);
   return {
     // Content with neither a sound nor a vibration is silenced, whatever its channel says.
     content: { sound: channel.sound ?? false, vibrate: channel.vibration },
     // An interval trigger would drop the milliseconds.
-    trigger: { type: SchedulableTriggerInputTypes.DATE, date: fireAtMs, channelId: channel.id },
+    trigger:
+      fireAtMs === null
+        ? { channelId: channel.id }
+        : { type: SchedulableTriggerInputTypes.DATE, date: fireAtMs, channelId: channel.id },
   };
 }

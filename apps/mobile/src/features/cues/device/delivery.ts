@@ -12,17 +12,24 @@ export interface Delivery {
 }
 
 /** iOS has no channels to make. */
-export const prepareDelivery = (): Promise<unknown> => Promise.resolve();
+export const prepareDelivery = (): unknown => undefined;
 
-export function deliveryOf(fireAtMs: number, { alert, signal }: NotificationSound): Delivery {
-  // iOS vibrates only for a notification with a sound, hence the silent file.
-  const sound = { tone: `${signal}.wav`, vibration: "silence.wav", quiet: false }[alert];
+export function deliveryOf(fireAtMs: number | null, sound: NotificationSound): Delivery {
+  const { alert, signal } = sound;
   return {
-    content: { sound, interruptionLevel: "timeSensitive" },
-    // A date trigger would drop the milliseconds.
-    trigger: {
-      type: SchedulableTriggerInputTypes.TIME_INTERVAL,
-      seconds: (fireAtMs - Date.now()) / 1000,
+    content: {
+      // iOS vibrates only for a notification with a sound, hence the silent file.
+      sound: { tone: `${signal}.wav`, vibration: "silence.wav", quiet: false }[alert],
+      // Time-sensitive passes a Focus, but Siri reads it aloud on AirPods, over the app's own cue.
+      interruptionLevel: alert === "quiet" ? "active" : "timeSensitive",
     },
+    // A date trigger would drop the milliseconds.
+    trigger:
+      fireAtMs === null
+        ? null
+        : {
+            type: SchedulableTriggerInputTypes.TIME_INTERVAL,
+            seconds: (fireAtMs - Date.now()) / 1000,
+          },
   };
 }

@@ -4,13 +4,17 @@ import {
   cancelScheduledNotificationAsync,
   dismissAllNotificationsAsync,
   dismissNotificationAsync,
+  getAllScheduledNotificationsAsync,
   getPermissionsAsync,
+  type Notification,
+  type NotificationBehavior,
   type NotificationPermissionsStatus,
   requestPermissionsAsync,
   scheduleNotificationAsync,
   setNotificationHandler,
 } from "expo-notifications";
 
+import type { Edge } from "@/src/lib/edge";
 import { isInForeground } from "@/src/lib/foreground";
 import type { Permission } from "@/src/store/state";
 
@@ -23,45 +27,46 @@ function permissionOf({ status, canAskAgain }: NotificationPermissionsStatus): P
   return canAskAgain ? "undetermined" : "denied";
 }
 
-export function createNotifications(): Notifications {
-  // A failure here shows itself later, as scheduling that fails.
-  const prepared = prepareDelivery();
-  prepared.catch(() => {});
+export function createNotifications({ insist }: Edge): Notifications {
+  let appCuesSince = Infinity;
 
-  setNotificationHandler({
-    // In the foreground the app gives the cue. Android goes on asking for a moment after a lock.
-    handleNotification: async () => {
-      const show = !isInForeground();
-      return {
-        shouldShowBanner: show,
-        shouldShowList: show,
-        shouldPlaySound: show,
-        shouldSetBadge: false,
-      };
-    },
-  });
+  /** Asked only in the foreground, though Android goes on asking for a moment after a lock. */
+  async function handleNotification({ request }: Notification): Promise<NotificationBehavior> {
+    const isAppsToGive = Number(request.content.data?.fireAtMs) > appCuesSince;
+    const show = !(isAppsToGive && isInForeground());
+    return {
+      shouldShowBanner: show,
+      shouldShowList: show,
+      shouldPlaySound: show,
+      shouldSetBadge: false,
+    };
+  }
+
+  // Nothing waits for these: Android looks a channel up only when its notification fires.
+  void insist("make the notification channels", prepareDelivery);
+  void insist("handle notifications", () => setNotificationHandler({ handleNotification }));
 
   return {
     async schedule(identifier, fireAtMs, title, body, sound) {
-      await prepared;
       const { content, trigger } = deliveryOf(fireAtMs, sound);
       await scheduleNotificationAsync({
         identifier,
-        content: { title, body, ...content },
+        content: { title, body, data: { fireAtMs: fireAtMs ?? 0 }, ...content },
         trigger,
       });
     },
     async cancel(ids) {
       await Promise.all(ids.map((id) => cancelScheduledNotificationAsync(id)));
-    },
-    cancelAll: cancelAllScheduledNotificationsAsync,
-    async dismiss(ids) {
+      // Last, since one can fire until it is cancelled.
       await Promise.all(ids.map((id) => dismissNotificationAsync(id)));
     },
+    cancelAll: cancelAllScheduledNotificationsAsync,
     dismissAll: dismissAllNotificationsAsync,
+    pendingIds: async () =>
+      (await getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier),
+    hideInFront: () => void (appCuesSince = Date.now()),
     permissionStatus: async () => permissionOf(await getPermissionsAsync()),
     async requestPermission() {
-      await prepared;
       const request = { ios: { allowAlert: true, allowSound: true }, android: {} };
       return permissionOf(await requestPermissionsAsync(request));
     },

@@ -10,9 +10,10 @@ export const createNotifications = (): Notifications => ({
   schedule: nothing,
   cancel: nothing,
   cancelAll: nothing,
-  dismiss: nothing,
   dismissAll: nothing,
+  pendingIds: async () => [],
   permissionStatus: denied,
   requestPermission: denied,
+  hideInFront: () => {},
   onTap: () => {},
 });

@@ -1,20 +1,25 @@
-import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
-import * as Speech from "expo-speech";
-import { Platform } from "react-native";
+import finishTone from "@/assets/sounds/finish.wav";
+import runTone from "@/assets/sounds/run.wav";
+import walkTone from "@/assets/sounds/walk.wav";
 
 import type { CueOutputs } from "../domain/ports";
-import { createTones } from "./audio";
+import type { Audio } from "./clip";
+import { createTone } from "./tone";
+import { createVibrator } from "./vibration";
+import { createVoice } from "./voice";
 
-// Android reads "en-US" as an unknown language and falls back to the phone's own.
-const LANGUAGE = Platform.OS === "android" ? "en" : "en-US";
-
-export function createOutputs(): CueOutputs {
-  // Wakes the speech engine, so that the first words are not late.
-  Speech.getAvailableVoicesAsync().catch(() => {});
+export function createOutputs(audio: Audio): CueOutputs {
+  const tones = {
+    run: createTone(audio, runTone),
+    walk: createTone(audio, walkTone),
+    finish: createTone(audio, finishTone),
+  };
+  const voice = createVoice(audio.edge);
+  const vibrator = createVibrator(audio.edge);
   return {
-    playTone: createTones(),
-    speak: (words) => Speech.speak(words, { language: LANGUAGE }),
-    stopSpeaking: () => void Speech.stop(),
-    pulse: () => void impactAsync(ImpactFeedbackStyle.Heavy),
+    playTone: (signal) => tones[signal].play(),
+    speak: voice.speak,
+    vibrate: vibrator.vibrate,
+    stop: () => [...Object.values(tones), voice, vibrator].forEach((output) => output.stop()),
   };
 }

@@ -1,76 +1,128 @@
-import { type Cue, isBoundary, type Signal } from "@couch-10k/timer";
+import { type Cue, isBoundary, PAUSE_PHRASE, type Signal } from "@couch-10k/timer";
 
+import type { Clock } from "@/src/lib/clock";
 import type { Settings } from "@/src/store/state";
 
+import { STALE_AFTER_MS } from "./due-cues";
 import type { CueOutputs } from "./ports";
-
-/** A cue later than this would mislead, so it is dropped. */
-export const STALE_AFTER_MS = 3000;
 
 /** The words wait for the tone, which would drown them. */
 const WORDS_AFTER_TONE_MS = 500;
 
-/** When each pulse comes, in ms: a flurry to run, two slow knocks to walk, both to finish. */
-const PULSES: Record<Signal, readonly number[]> = {
-  run: [0, 120, 240, 360, 480],
-  walk: [0, 500],
-  finish: [0, 120, 240, 700, 1200],
-};
-
-interface Step {
-  readonly at: number;
-  readonly perform: () => void;
+export interface Occasion extends Settings {
+  readonly isForeground: boolean;
+  /** The cue that is switched on did not get through, so a notification should stand in. */
+  readonly onRefused?: () => void;
 }
 
 export interface Announcer {
-  /** Gives cues that are due together, in place of whatever was still to come. */
-  announce(cues: readonly Cue[], settings: Settings, now: number): void;
-  /** Carries a cue on. Ticks drive this because timers stop in Android's background. */
-  advance(now: number): void;
-  nextStepAt(): number;
+  /** Gives cues that are due together. A boundary cuts in, while remarks wait their turn. */
+  announce(cues: readonly Cue[], occasion: Occasion): void;
+  confirmPause(settings: Settings): void;
   hush(): void;
+  isBusy(): boolean;
 }
 
-/** Turns cues into a tone, words or haptics. Its times are those of the monotonic clock. */
-export function createAnnouncer(outputs: CueOutputs): Announcer {
-  let steps: Step[] = [];
+interface AnnouncerListener {
+  onTone(hasPlayed: boolean): void;
+  onIdle(): void;
+}
+
+/** Everything begun since the last hush. */
+interface Turn {
+  isOver: boolean;
+  queue: Promise<void> | null;
+}
+
+/** Turns cues into a tone, words or a vibration, each standing in for the one before it. */
+export function createAnnouncer(
+  outputs: CueOutputs,
+  clock: Clock,
+  listener: AnnouncerListener,
+): Announcer {
+  let current: Turn = { isOver: false, queue: null };
+  let isVoiceFailing = false;
 
   function hush(): void {
-    steps = [];
-    outputs.stopSpeaking();
+    current.isOver = true;
+    current = { isOver: false, queue: null };
+    outputs.stop();
   }
 
-  function advance(now: number): void {
-    const due = steps.filter(({ at }) => at <= now && now - at <= STALE_AFTER_MS);
-    steps = steps.filter(({ at }) => at > now);
-    for (const { perform } of due) {
-      try {
-        perform();
-      } catch {
-        // A tone that the system refuses must not cost the words, or any later cue.
-      }
-    }
+  function enqueue(perform: (turn: Turn) => Promise<void>): void {
+    const turn = current;
+    const queue = (turn.queue?.then(() => perform(turn)) ?? perform(turn)).then(() => {
+      if (turn.queue !== queue) return;
+      turn.queue = null;
+      listener.onIdle();
+    });
+    turn.queue = queue;
   }
 
-  function stepsFor(cues: readonly Cue[], { soundOn, voiceOn }: Settings, now: number): Step[] {
-    const signal = cues.find(isBoundary)?.signal;
-    if (!soundOn && !voiceOn) {
-      return signal ? PULSES[signal].map((ms) => ({ at: now + ms, perform: outputs.pulse })) : [];
+  /** False only if the voice failed: words that are stale or called off need no stand-in. */
+  async function say(phrases: readonly string[], dueAt: number, turn: Turn): Promise<boolean> {
+    if (clock.now() - dueAt > STALE_AFTER_MS) return true;
+    for (const [index, phrase] of phrases.entries()) {
+      if (turn.isOver) break;
+      const wasSpoken = await outputs.speak(phrase);
+      if (turn.isOver) break;
+      isVoiceFailing = !wasSpoken;
+      if (!wasSpoken) return index > 0;
     }
-    const tone = signal && soundOn ? [{ at: now, perform: () => outputs.playTone(signal) }] : [];
-    const at = now + (tone.length > 0 ? WORDS_AFTER_TONE_MS : 0);
-    const speech = cues.map(({ words }) => ({ at, perform: () => outputs.speak(words) }));
-    return voiceOn ? [...tone, ...speech] : tone;
+    return true;
+  }
+
+  async function playTone(signal: Signal, occasion: Occasion, turn: Turn): Promise<boolean> {
+    const hasPlayed = await outputs.playTone(signal);
+    if (turn.isOver) return true;
+    listener.onTone(hasPlayed);
+    if (!hasPlayed) occasion.onRefused?.();
+    return hasPlayed;
+  }
+
+  async function signalChange(
+    signal: Signal,
+    phrases: readonly string[],
+    occasion: Occasion,
+    turn: Turn,
+  ): Promise<void> {
+    const { soundOn, voiceOn, isForeground } = occasion;
+    const dueAt = clock.now();
+    // In the pocket the media volume may be zero, so there a boundary vibrates as well.
+    const vibration = !isForeground ? outputs.vibrate(signal) : null;
+    // A voice that failed last time is not waited for again.
+    let tone = soundOn || (voiceOn && isVoiceFailing) ? playTone(signal, occasion, turn) : null;
+
+    if (voiceOn) {
+      if (tone) await new Promise<void>((resolve) => clock.after(WORDS_AFTER_TONE_MS, resolve));
+      if (await say(phrases, dueAt, turn)) return void (await tone);
+      tone ??= playTone(signal, occasion, turn);
+    }
+    if (await tone) return;
+    const wasFelt = await (vibration ?? outputs.vibrate(signal));
+    if (!wasFelt && !turn.isOver) occasion.onRefused?.();
   }
 
   return {
-    announce(cues, settings, now) {
-      hush();
-      steps = stepsFor(cues, settings, now);
-      advance(now);
+    announce(cues, occasion) {
+      const signal = cues.find(isBoundary)?.signal;
+      const phrases = cues.flatMap((cue) => cue.phrases);
+      const dueAt = clock.now();
+      if (signal) {
+        hush();
+        enqueue((turn) => signalChange(signal, phrases, occasion, turn));
+      } else if (occasion.voiceOn && phrases.length > 0) {
+        enqueue(async (turn) => void (await say(phrases, dueAt, turn)));
+      }
     },
-    advance,
-    nextStepAt: () => steps[0]?.at ?? Infinity,
+    confirmPause({ voiceOn }) {
+      hush();
+      enqueue(async (turn) => {
+        const wasSaid = voiceOn && (await say([PAUSE_PHRASE], clock.now(), turn));
+        if (!wasSaid) await outputs.vibrate("pause");
+      });
+    },
     hush,
+    isBusy: () => current.queue !== null,
   };
 }

@@ -1,123 +1,148 @@
-import { type Cue, elapsedMs, finishCue, isBoundary } from "@couch-10k/timer";
+import { type Boundary, elapsedMs, isBoundary } from "@couch-10k/timer";
 
-import type { Clock } from "@/src/lib/clock";
-import { hasReturned, type Move, type TrainerState } from "@/src/store/state";
+import { createAlarm } from "@/src/lib/alarm";
+import type { Edge } from "@/src/lib/edge";
+import type { Move } from "@/src/store/events";
+import { hasReturned } from "@/src/store/state";
 import type { TrainerStore } from "@/src/store/trainer-store";
 
-import { createAnnouncer, STALE_AFTER_MS } from "./announcer";
-import { createHeartbeat } from "./heartbeat";
+import { createAnnouncer, type Occasion } from "./announcer";
+import { cuesOfMove, dueCues } from "./due-cues";
+import { createKeeper } from "./keeper";
+import { lockScreenCard } from "./lock-screen-card";
 import { createNotificationNet } from "./notification-net";
-import type { CueOutputs, Notifications, Track } from "./ports";
-import { lockScreenCard, openingCues, type Run, runOf, wantedNotifications } from "./run";
+import type { Alert, CueOutputs, KeepAlive, KeepAliveListener, Notifications } from "./ports";
+import { latestBoundary, nextStepMs, type Stretch, stretchOf } from "./stretch";
+import {
+  alertFor,
+  postedNotification,
+  type WantedNotification,
+  wantedNotifications,
+} from "./wanted-notifications";
 
 export interface CueDevices {
-  readonly clock: Clock;
+  readonly edge: Edge;
   readonly outputs: CueOutputs;
   readonly notifications: Notifications;
-  /** Null where the heartbeat is turned off. */
-  readonly track: Track | null;
+  readonly createKeepAlive: (listener: KeepAliveListener) => KeepAlive;
 }
 
-const CUED_MOVES: readonly Move["kind"][] = ["start", "resume", "skip"];
-
-/** Follows the store for the life of the process, and sees that each cue is given exactly once. */
+/** Follows the store for the life of the process. The app and the net never wait for each other. */
 export function startCueEngine(store: TrainerStore, devices: CueDevices): void {
-  const { state, actions, asOf } = store;
-  const { clock } = devices;
-  const announcer = createAnnouncer(devices.outputs);
-  const heartbeat = devices.track && createHeartbeat(devices.track, tick);
-  const net = createNotificationNet(devices.notifications, clock, actions.recordNotifications);
-
-  let run: Run | null = null;
-  /** Cues up to this much elapsed time have been given or dropped. */
-  let cuedUpToMs = 0;
-  let cancelTimer: (() => void) | undefined;
-
-  function announce(cues: readonly Cue[]): void {
-    announcer.announce(cues, state.getState().settings, clock.monotonic());
-    if (cues.find(isBoundary)?.signal === "finish") heartbeat?.linger();
-  }
-
-  /** In the background, a boundary belongs to its notification unless the app has taken it over. */
-  function isOursToGive(cue: Cue, at: number, { isForeground, settings }: TrainerState): boolean {
-    if (!isBoundary(cue)) return true;
-    if (isForeground) return net.hasSwept();
-    if (settings.soundOn) return !net.mayAlert(at, "tone");
-    return settings.voiceOn || !net.mayAlert(at, "vibration");
-  }
-
-  function giveDueCues(whenDue: TrainerState): void {
-    // Just after a launch, cues wait for the old notifications to go, unless the app is left.
-    const isInView = whenDue.isForeground && state.getState().isForeground;
-    if (!run || (isInView && !net.hasSwept())) return;
-    const { zeroAt, cues } = run;
-    const elapsed = asOf() - zeroAt;
-    const due = cues
-      .filter(({ atMs }) => atMs > cuedUpToMs && atMs <= elapsed)
-      .filter(({ atMs }) => elapsed - atMs <= STALE_AFTER_MS)
-      .filter((cue) => isOursToGive(cue, zeroAt + cue.atMs, whenDue));
-    cuedUpToMs = Math.max(cuedUpToMs, elapsed);
-    if (due.length > 0) announce(due);
-  }
-
-  function followMove({ session }: TrainerState, { kind, at }: Move): void {
-    // The run outlives a natural finish, whose cue and notification are still to come.
-    if (kind === "timeUp") return;
-    const before = run;
-    run = session?.state === "running" ? runOf(session) : null;
-    if (kind === "clock") return;
-
-    cuedUpToMs = session ? elapsedMs(session, at) : 0;
-    if (run && CUED_MOVES.includes(kind)) announce(openingCues(run, cuedUpToMs));
-    else if (before && kind === "skip") announce([finishCue(before.workout)]);
-    else if (before) announcer.hush();
-  }
-
-  function aimTimer(running: Run | null): void {
-    // Every cue falls on a whole second of the workout, and so does every change on the screen.
-    const nextSecondAt = running ? asOf() + 1000 - ((asOf() - running.zeroAt) % 1000) : Infinity;
-    const toNextStep = Math.ceil(announcer.nextStepAt() - clock.monotonic());
-    const wait = Math.min(nextSecondAt - clock.now(), toNextStep);
-    cancelTimer?.();
-    cancelTimer = wait < Infinity ? clock.after(Math.min(wait, 1000), tick) : undefined;
-  }
-
-  function updateDevices(): void {
-    const { session, settings, permission, isForeground } = state.getState();
-    const running = session?.state === "running" ? run : null;
-    const isAudible = settings.soundOn || settings.voiceOn;
-    announcer.advance(clock.monotonic());
-    heartbeat?.follow(
-      running && isAudible ? lockScreenCard(running, cuedUpToMs) : null,
-      isForeground,
-    );
-    net.want(
-      run && permission === "granted"
-        ? wantedNotifications(run, asOf(), settings.soundOn, heartbeat?.isBeating() ?? false)
-        : [],
-    );
-    aimTimer(running);
-  }
-
-  function tick(): void {
-    actions.tick();
-    giveDueCues(state.getState());
-    updateDevices();
-  }
-
-  state.subscribe((next, previous) => {
-    const hasMoved = next.lastMove !== previous.lastMove;
-    if (hasMoved) followMove(next, next.lastMove);
-    giveDueCues(previous);
-    if (previous.settings.voiceOn && !next.settings.voiceOn) announcer.hush();
-    if (hasReturned(next, previous)) {
-      heartbeat?.revive();
-      // A fresh set mends whatever failed, or was put out by a change of clock, meanwhile.
-      if (next.session?.state === "running") run = runOf(next.session);
-    }
-    updateDevices();
+  const { state, events, actions } = store;
+  const { edge } = devices;
+  const { clock } = edge;
+  const setAlarm = createAlarm(clock, wake);
+  const announcer = createAnnouncer(devices.outputs, clock, {
+    onTone: (hasPlayed) => actions.reportCueHealth({ soundFailed: !hasPlayed }),
+    onIdle: update,
   });
+  const wantNotifications = createNotificationNet(devices.notifications, edge, (ids, hasFailed) => {
+    actions.recordNotifications(ids);
+    actions.reportCueHealth({ schedulingFailed: hasFailed });
+  });
+  const keepAlive = devices.createKeepAlive({
+    onBeat(isHolding) {
+      keeper.noteBeat(isHolding);
+      clock.runOverdue();
+      wake();
+    },
+    onCardPress: (target) => (target === "card" ? actions.openTimer() : actions[target]()),
+  });
+  const keeper = createKeeper(keepAlive, clock);
 
-  followMove(state.getState(), { kind: "launch", at: asOf() });
-  updateDevices();
+  /** As of the last move, so that no change of the session is acted on before its reason is known. */
+  let { session } = state.getState();
+  /** It outlives a natural finish, whose cue and notification are still to come. */
+  let stretch = stretchOf(session);
+  let cuedUpToMs = session ? elapsedMs(session, clock.now()) : 0;
+  let wasInFront = state.getState().isForeground;
+  let withdrawnMs: number | null = null;
+  let posted: WantedNotification | null = null;
+
+  function occasion(): Occasion {
+    const { settings, isForeground } = state.getState();
+    return { ...settings, isForeground };
+  }
+
+  /** Posts the notification that goes with the app's cue. Returns what to do if that is refused. */
+  function accompany(from: Stretch, boundary: Boundary): (() => void) | undefined {
+    const { soundOn, isForeground } = occasion();
+    // Otherwise the scheduled one has come by itself.
+    if (!isForeground && boundary.atMs !== withdrawnMs) return undefined;
+    const post = (alert: Alert): unknown => (posted = postedNotification(from, boundary, alert));
+    if (!isForeground) post("quiet");
+    return () => {
+      post(alertFor(soundOn));
+      update();
+    };
+  }
+
+  function giveDueCues(from: Stretch): void {
+    const fromMs = cuedUpToMs;
+    cuedUpToMs = Math.max(fromMs, clock.now() - from.zeroAt);
+    const due = dueCues(from, { fromMs, toMs: cuedUpToMs, wasInFront, withdrawnMs });
+    const boundary = due.find(isBoundary);
+    announcer.announce(due, { ...occasion(), onRefused: boundary && accompany(from, boundary) });
+
+    const nearMs = latestBoundary(from, cuedUpToMs)?.atMs ?? 0;
+    if (nearMs > cuedUpToMs && keeper.isAlive()) withdrawnMs = nearMs;
+  }
+
+  function updateNet(): void {
+    const { permission, settings } = state.getState();
+    const isRefused = permission === "denied" || permission === "undetermined";
+    const standing = { elapsedMs: cuedUpToMs, soundOn: settings.soundOn, withdrawnMs, posted };
+    wantNotifications(stretch && !isRefused ? wantedNotifications(stretch, standing) : []);
+  }
+
+  function updateKeepAlive(): void {
+    const { soundOn, voiceOn } = state.getState().settings;
+    const isOfUse = soundOn || voiceOn || !keepAlive.isAudio;
+    const isOver = session?.state === "finished" && !announcer.isBusy();
+    keepAlive.show(session && !isOver ? lockScreenCard(session, clock.now()) : null);
+    keeper.want(isOfUse && session !== null && session.state !== "paused" && !isOver);
+    actions.reportCueHealth({ isReadyForPocket: keeper.isAlive() || !isOfUse });
+  }
+
+  /** Safe to call at any time, and as often as need be. */
+  function update(): void {
+    if (stretch) giveDueCues(stretch);
+    wasInFront = state.getState().isForeground;
+    setAlarm(stretch ? stretch.zeroAt + nextStepMs(stretch, cuedUpToMs) - clock.now() : Infinity);
+    updateNet();
+    updateKeepAlive();
+  }
+
+  function wake(): void {
+    actions.tick();
+    update();
+  }
+
+  function follow(move: Move): void {
+    const { kind } = move;
+    const cues = cuesOfMove(move, stretch);
+    session = move.session;
+    if (kind !== "timeUp") stretch = stretchOf(session);
+    if (kind !== "timeUp" && kind !== "clock") {
+      cuedUpToMs = session ? elapsedMs(session, move.at) : 0;
+      withdrawnMs = null;
+      posted = null;
+    }
+    if (kind === "start") actions.reportCueHealth({ soundFailed: false });
+    if (kind === "pause") announcer.confirmPause(state.getState().settings);
+    else if (kind === "stop") announcer.hush();
+    else announcer.announce(cues, occasion());
+    update();
+  }
+
+  events.on("move", follow);
+  // With the activity, Android takes the wake lock.
+  events.on("unmount", keeper.renew);
+  state.subscribe((next, previous) => {
+    if (previous.settings.voiceOn && !next.settings.voiceOn) announcer.hush();
+    if (hasReturned(next, previous)) keeper.renew();
+    update();
+  });
+  update();
 }

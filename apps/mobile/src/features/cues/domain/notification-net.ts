@@ -1,107 +1,110 @@
-import type { Clock } from "@/src/lib/clock";
+import type { Edge } from "@/src/lib/edge";
 
 import type { Alert, Notifications } from "./ports";
-import type { WantedNotification } from "./run";
+import type { WantedNotification } from "./wanted-notifications";
 
-/** A replacement that lands after its original has fired would arrive as a second notification. */
-const TOO_LATE_TO_REPLACE_MS = 500;
+const RETRY_AFTER_MS = 2000;
 
+/** What is known of one id. Calls about it go one at a time, and never wait for another id's. */
 interface Entry {
-  readonly fireAt: number;
-  /** What was last asked for. A request that failed is not made again. */
-  readonly asked: Alert;
-  /** What the system may hold: nothing, one alert or, while a call is under way, either of two. */
-  held: readonly Alert[];
-  hasFailed?: true;
+  /** What was last asked for. Null is a cancellation. */
+  alert: Alert | null;
+  isAsking: boolean;
+  hasFailed: boolean;
+  /** The system may hold something other than what was last asked for. */
+  isInDoubt: boolean;
 }
 
-export interface NotificationNet {
-  /** Makes the pending notifications match these, whatever calls are still under way. */
-  want(notifications: readonly WantedNotification[]): void;
-  /** Whether a notification may give this alert at this time. */
-  mayAlert(fireAt: number, alert: Alert): boolean;
-  /** False until the notifications of an earlier process are gone. */
-  hasSwept(): boolean;
-}
+/** Makes the system's notifications match these, and keeps trying until they do. */
+export type WantNotifications = (notifications: readonly WantedNotification[]) => void;
 
-/** The one place that changes notifications: one batch of calls at a time, then another look. */
 export function createNotificationNet(
   notifications: Notifications,
-  clock: Clock,
+  { clock, attempt, insist }: Edge,
   report: (ids: string[], hasFailed: boolean) => void,
-): NotificationNet {
+): WantNotifications {
   const entries = new Map<string, Entry>();
   let wanted: readonly WantedNotification[] = [];
-  let isBusy = false;
-  // At launch the system may hold notifications from an earlier process, or may have lost them.
-  let isSweepDue = true;
-  let hasSwept = false;
+  /** Set when cancelling one by one may not be enough. */
+  let isSweepDue = false;
 
-  // Both dismiss last, since one can fire until it is cancelled, and neither waits for that.
-  async function sweep(): Promise<void> {
-    await Promise.allSettled([notifications.cancelAll()]);
-    void Promise.allSettled([notifications.dismissAll()]);
-    entries.clear();
-    isSweepDue = false;
-    hasSwept = true;
+  function entryOf(id: string): Entry {
+    const blank = { alert: null, isAsking: false, hasFailed: false, isInDoubt: false };
+    if (!entries.has(id)) entries.set(id, blank);
+    return entries.get(id) ?? blank;
   }
 
-  async function withdraw(ids: readonly string[]): Promise<void> {
-    await notifications.cancel(ids).catch(() => (isSweepDue = true));
-    void Promise.allSettled([notifications.dismiss(ids)]);
-    ids.forEach((id) => entries.delete(id));
+  function doubt(ids: readonly string[]): void {
+    for (const id of ids) entryOf(id).isInDoubt = true;
+    reconcile();
   }
 
-  async function place({ id, fireAt, boundary, alert }: WantedNotification): Promise<void> {
-    const heldBefore = entries.get(id)?.held ?? [];
-    const entry: Entry = { fireAt, asked: alert, held: [...heldBefore, alert] };
-    entries.set(id, entry);
-    try {
-      const { title, body, signal } = boundary;
-      await notifications.schedule(id, fireAt, title, body, { alert, signal });
-      // An answer after the moment has passed leaves it open which of the two fired.
-      if (clock.now() < fireAt) entry.held = [alert];
-    } catch {
-      entry.held = heldBefore;
-      entry.hasFailed = true;
-    }
+  const placedIds = (): string[] => [...entries].flatMap(([id, { alert }]) => (alert ? id : []));
+
+  async function ask(id: string, alert: Alert | null, call: () => Promise<void>): Promise<void> {
+    const entry = Object.assign(entryOf(id), { alert, isAsking: true, isInDoubt: false });
+    const what = alert ? "schedule a notification" : "cancel a notification";
+    const { worked } = await attempt(what, call, { onLate: () => doubt([id]) });
+    Object.assign(entry, { isAsking: false, hasFailed: !worked });
+    if (!worked) clock.after(RETRY_AFTER_MS, () => entry.hasFailed && doubt([id]));
+    if (!alert && !worked) isSweepDue = true;
+    if (!alert && worked && !entry.isInDoubt) entries.delete(id);
+    reconcile();
+    if ([...entries.values()].some(({ isAsking }) => isAsking)) return;
+    const failed = placedIds().filter((placed) => entryOf(placed).hasFailed);
+    report(
+      placedIds().filter((placed) => !failed.includes(placed)),
+      failed.length > 0,
+    );
   }
 
-  function needsPlacing({ id, fireAt, alert }: WantedNotification): boolean {
+  function place({ id, fireAt, boundary, alert }: WantedNotification): void {
     const entry = entries.get(id);
-    const msLeft = fireAt - clock.now();
-    return entry ? entry.asked !== alert && msLeft > TOO_LATE_TO_REPLACE_MS : msLeft > 0;
+    if (entry?.isAsking || (fireAt !== null && fireAt <= clock.now())) return;
+    // One that was posted at once is never posted again: it would sound at the wrong moment.
+    if (entry?.alert === alert && (!entry.isInDoubt || fireAt === null)) return;
+    const { title, body, signal } = boundary;
+    void ask(id, alert, () => notifications.schedule(id, fireAt, title, body, { alert, signal }));
   }
 
-  function nextBatch(): Promise<unknown> | null {
-    if (isSweepDue) return sweep();
-    const unwanted = [...entries.keys()].filter((id) => !wanted.some((one) => one.id === id));
-    const calls = unwanted.length > 0 ? [withdraw(unwanted)] : [];
-    // A new set waits until the old one is gone, or a boundary could be in both.
-    const isNewSet = unwanted.length > 0 && unwanted.length === entries.size;
-    if (!isNewSet) calls.push(...wanted.filter(needsPlacing).map(place));
-    return calls.length > 0 ? Promise.all(calls) : null;
-  }
-
-  async function reconcile(): Promise<void> {
-    isBusy = true;
-    for (let batch = nextBatch(); batch; batch = nextBatch()) {
-      await batch;
-      const heldIds = [...entries].flatMap(([id, { held }]) => (held.length > 0 ? id : []));
-      const hasFailed = [...entries.values()].some((entry) => entry.hasFailed);
-      report(heldIds, hasFailed);
+  function cancelUnwanted(): void {
+    for (const [id, { alert, isAsking, isInDoubt }] of [...entries]) {
+      if (isAsking || (!alert && !isInDoubt) || wanted.some((one) => one.id === id)) continue;
+      void ask(id, null, () => notifications.cancel([id]));
     }
-    isBusy = false;
   }
 
-  return {
-    want(next) {
-      wanted = next;
-      if (!isBusy) void reconcile();
-    },
-    mayAlert: (fireAt, alert) =>
-      isSweepDue ||
-      [...entries.values()].some((entry) => entry.fireAt === fireAt && entry.held.includes(alert)),
-    hasSwept: () => hasSwept,
+  function sweep(): void {
+    isSweepDue = false;
+    // It may land after a new set has been placed, and take that too.
+    const doubtAll = (): void => doubt(placedIds());
+    void attempt("cancel all notifications", notifications.cancelAll, { onLate: doubtAll }).then(
+      doubtAll,
+    );
+  }
+
+  function reconcile(): void {
+    wanted.forEach(place);
+    // An old set stays until the first of the new one is in, so that a kill never finds none.
+    const known = wanted.flatMap(({ id }) => entries.get(id) ?? []);
+    if (known.length === 0 || known.some(({ isAsking }) => !isAsking)) cancelUnwanted();
+    if (isSweepDue && wanted.length === 0) sweep();
+  }
+
+  /** An earlier process may have left notifications behind, or have lost them. */
+  async function takeOver(): Promise<void> {
+    const found = await attempt("list the notifications", notifications.pendingIds);
+    if (found.worked) return doubt(found.value.filter((id) => !entries.has(id)));
+    isSweepDue = true;
+    reconcile();
+    clock.after(RETRY_AFTER_MS, () => void takeOver());
+  }
+
+  // Afterwards, since one that fires before the list is made is not on it.
+  void takeOver().then(() => insist("dismiss old notifications", notifications.dismissAll));
+
+  return (next) => {
+    wanted = next;
+    reconcile();
   };
 }

@@ -10,6 +10,7 @@ const STATUS: Record<Permission, string> = {
   granted: "Allowed. Cues reach you even if the app is closed.",
   undetermined: "Not allowed yet. The app asks when you start a workout.",
   denied: "Not allowed. Background cues are off.",
+  unknown: "The phone did not say whether they are allowed.",
 };
 
 export function NotificationsCard(): ReactElement {

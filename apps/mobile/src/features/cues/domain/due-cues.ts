@@ -1,0 +1,51 @@
+import { type Cue, elapsedMs, finishCue, intervalCue, isBoundary } from "@couch-10k/timer";
+
+import type { Move, MoveKind } from "@/src/store/events";
+
+import { type Stretch, stretchOf } from "./stretch";
+
+/** Words later than this would mislead. */
+export const STALE_AFTER_MS = 3000;
+/** A tone this near to its notification's is heard as the same cue. */
+const SAME_MOMENT_MS = 500;
+
+/** The time since the app last looked, in elapsed ms, and what it had taken on by then. */
+export interface Look {
+  readonly fromMs: number;
+  readonly toMs: number;
+  readonly wasInFront: boolean;
+  /** The boundary whose notification was withdrawn. */
+  readonly withdrawnMs: number | null;
+}
+
+function dueBoundary({ workout, boundaries }: Stretch, look: Look): Cue[] {
+  // Only the last one passed, since the intervals of any before it are over.
+  const boundary = boundaries.filter(({ atMs }) => atMs <= look.toMs).at(-1);
+  if (!boundary || boundary.atMs <= look.fromMs) return [];
+  const lateMs = look.toMs - boundary.atMs;
+  const hadNoNotification = look.wasInFront || boundary.atMs === look.withdrawnMs;
+  if (!hadNoNotification && lateMs > SAME_MOMENT_MS) return [];
+  if (lateMs <= STALE_AFTER_MS || boundary.signal === "finish") return [boundary];
+  return [{ ...intervalCue(workout, look.toMs), atMs: boundary.atMs }];
+}
+
+/** What the app is to give now. A boundary that passed while it slept was its notification's. */
+export function dueCues(stretch: Stretch, look: Look): Cue[] {
+  const freshFromMs = Math.max(look.fromMs, look.toMs - STALE_AFTER_MS - 1);
+  const remarks = stretch.cues.filter(
+    (cue) => !isBoundary(cue) && cue.atMs > freshFromMs && cue.atMs <= look.toMs,
+  );
+  return [...dueBoundary(stretch, look), ...remarks];
+}
+
+const CUED_MOVES: readonly MoveKind[] = ["start", "resume", "skip", "undo"];
+
+/** The interval that a move leads into, and any remark that it lands on. None while paused. */
+export function cuesOfMove({ kind, at, session }: Move, before: Stretch | null): Cue[] {
+  if (!session || !CUED_MOVES.includes(kind)) return [];
+  const stretch = stretchOf(session);
+  if (!stretch) return before ? [finishCue(before.workout)] : [];
+  const atMs = elapsedMs(session, at);
+  const remarks = stretch.cues.filter((cue) => !isBoundary(cue) && cue.atMs === atMs);
+  return [intervalCue(stretch.workout, atMs), ...remarks];
+}

@@ -1,0 +1,40 @@
+import { type PlanWorkout, workoutById } from "@couch-10k/plan";
+import {
+  type ActiveSession,
+  type Boundary,
+  type Cue,
+  cueTimeline,
+  isBoundary,
+  zeroAt,
+} from "@couch-10k/timer";
+
+/** An unbroken stretch of a workout, in which every cue has a fixed time on the wall clock. */
+export interface Stretch {
+  readonly workout: PlanWorkout;
+  readonly zeroAt: number;
+  readonly cues: readonly Cue[];
+  readonly boundaries: readonly Boundary[];
+}
+
+/** Null unless the session is running. */
+export function stretchOf(session: ActiveSession | null): Stretch | null {
+  if (session?.state !== "running") return null;
+  const workout = workoutById(session.workoutId);
+  const cues = cueTimeline(workout);
+  return { workout, zeroAt: zeroAt(session), cues, boundaries: cues.filter(isBoundary) };
+}
+
+/** How long before a boundary the app withdraws its notification. */
+const STEP_ASIDE_MS = 2000;
+
+/** The last boundary that has passed, or is about to. */
+export const latestBoundary = (stretch: Stretch, elapsedMs: number): Boundary | undefined =>
+  stretch.boundaries.filter(({ atMs }) => atMs - STEP_ASIDE_MS <= elapsedMs).at(-1);
+
+/** The elapsed time of the next cue, or of stepping aside for it. */
+export const nextStepMs = (stretch: Stretch, elapsedMs: number): number =>
+  Math.min(
+    ...stretch.cues
+      .flatMap((cue) => (isBoundary(cue) ? [cue.atMs - STEP_ASIDE_MS, cue.atMs] : cue.atMs))
+      .filter((atMs) => atMs > elapsedMs),
+  );

@@ -1,0 +1,222 @@
+import { formatDuration, totalSeconds, workoutById } from "@couch-10k/plan";
+
+import { launchAndStart, MINUTE, runLockedUntil, SECOND, tonesHeard } from "@/test/launch";
+import { phone } from "@/test/phone/phone";
+
+/** One line for each cue: when its first phrase began, and its utterances. */
+function transcript() {
+  const lines = [];
+  let lastAt = -Infinity;
+  for (const { at, what } of phone.log("words")) {
+    if (at - lastAt < 4 * SECOND) lines.push(`${lines.pop()} | ${what}`);
+    else lines.push(`${formatDuration(Math.floor(at / SECOND))} ${what}`);
+    lastAt = at;
+  }
+  return lines;
+}
+
+async function transcriptOf(workoutId) {
+  await launchAndStart(workoutId);
+  await phone.pass(SECOND);
+  phone.lock();
+  await phone.pass(totalSeconds(workoutById(workoutId)) * SECOND + MINUTE);
+  return transcript();
+}
+
+test("all that is said in W1D1", async () => {
+  expect(await transcriptOf("w01d1")).toEqual([
+    "0:00 Start walking | Warm-up, 5 minutes",
+    "4:50 Get ready to run",
+    "5:00 Start running | Run 1 of 8, 1 minute",
+    "6:00 Start walking | 90 seconds",
+    "7:20 Get ready to run",
+    "7:30 Start running | Run 2 of 8, 1 minute",
+    "8:30 Start walking | 90 seconds",
+    "9:50 Get ready to run",
+    "10:00 Start running | Run 3 of 8, 1 minute",
+    "11:00 Start walking | 90 seconds",
+    "12:20 Get ready to run",
+    "12:30 Start running | Run 4 of 8, 1 minute",
+    "13:30 Start walking | 90 seconds",
+    "14:50 Get ready to run",
+    "15:00 Start running | Run 5 of 8, 1 minute | Halfway through the workout",
+    "16:00 Start walking | 90 seconds",
+    "17:20 Get ready to run",
+    "17:30 Start running | Run 6 of 8, 1 minute",
+    "18:30 Start walking | 90 seconds",
+    "19:50 Get ready to run",
+    "20:00 Start running | Run 7 of 8, 1 minute",
+    "21:00 Start walking | 90 seconds",
+    "22:20 Get ready to run",
+    "22:30 Start running | Last run, 1 minute",
+    "23:30 Start walking | 90 seconds",
+    "25:00 Start walking | Cool-down, 5 minutes",
+    "27:30 Halfway through the cool-down",
+    "29:00 One minute left",
+    "30:00 Workout complete",
+  ]);
+});
+
+test("all that is said in W5D3", async () => {
+  expect(await transcriptOf("w05d3")).toEqual([
+    "0:00 Start walking | Warm-up, 5 minutes",
+    "4:50 Get ready to run",
+    "5:00 Start running | 20 minutes",
+    "10:00 15 minutes left in this run",
+    "15:00 Halfway through the workout | 10 minutes left in this run",
+    "20:00 5 minutes left in this run",
+    "24:00 One more minute of running",
+    "25:00 Start walking | Cool-down, 5 minutes",
+    "27:30 Halfway through the cool-down",
+    "29:00 One minute left",
+    "30:00 Workout complete",
+  ]);
+});
+
+test("all that is said in the 10K", async () => {
+  const timeLeft = (...minutes) => minutes.map((m) => `${75 - m}:00 ${m} minutes left in this run`);
+  expect(await transcriptOf("w12d3")).toEqual([
+    "0:00 Start walking | Warm-up, 5 minutes | Today is your 10K",
+    "4:50 Get ready to run",
+    "5:00 Start running | Your 10K, 70 minutes",
+    ...timeLeft(65, 60, 55, 50, 45, 40),
+    "40:00 Halfway through the workout | 35 minutes left in this run",
+    ...timeLeft(30, 25, 20, 15, 10, 5),
+    "74:00 One more minute of running",
+    "75:00 Start walking | Cool-down, 5 minutes | Not at 10 kilometres yet? Keep going at your own pace",
+    "77:30 Halfway through the cool-down",
+    "79:00 One minute left",
+    "80:00 Workout complete",
+  ]);
+});
+
+test("Pause is confirmed, and Resume and Undo say what is left", async () => {
+  const { actions } = await launchAndStart("w01d1");
+  for (const [second, action] of [
+    [100, "pause"],
+    [110, "resume"],
+    [120, "skip"],
+    [127.9, "undoSkip"],
+  ]) {
+    await phone.passUntil(second * SECOND);
+    actions[action]();
+  }
+  await phone.pass(10 * SECOND);
+  expect(transcript().slice(1)).toEqual([
+    "1:40 Paused",
+    "1:50 Start walking | Warm-up, 3 minutes 20 seconds left",
+    "2:00 Start running | Run 1 of 8, 1 minute",
+    "2:08 Start walking | Warm-up, 3 minutes 3 seconds left",
+  ]);
+});
+
+test("with the voice off, Pause is a vibration", async () => {
+  phone.storage.seed({ settings: { voiceOn: false, soundOn: true } });
+  const { actions } = await launchAndStart("w01d1");
+  await phone.pass(MINUTE);
+  actions.pause();
+  await phone.pass(MINUTE);
+  expect([phone.noticed("vibration"), phone.noticed("words")]).toEqual([["heavy"], []]);
+});
+
+describe.each([
+  ["Pause", (actions) => actions.pause(), ["Paused"]],
+  ["turning the voice off", (actions) => actions.changeSettings({ voiceOn: false }), []],
+  ["Discard", (actions) => actions.discard(), []],
+])("%s", (_, act, thenSaid) => {
+  test.each([
+    ["calls off the words that wait for the tone", 100, []],
+    ["stops the words being spoken", 900, ["Start running"]],
+  ])("%s", async (__, afterMs, begun) => {
+    const { actions } = await launchAndStart("w01d1");
+    await phone.pass(5 * MINUTE + afterMs);
+    act(actions);
+    await phone.pass(MINUTE);
+    expect(phone.noticed("words", 5 * MINUTE)).toEqual([...begun, ...thenSaid]);
+    expect(phone.speech.cutShort).toEqual(begun);
+  });
+});
+
+test("a Skip speaks the remark that it lands on, and none that it passes", async () => {
+  const { actions } = await launchAndStart("w01d1");
+  for (let count = 0; count < 9; count += 1) {
+    await phone.pass(10 * SECOND);
+    actions.skip();
+  }
+  await phone.pass(10 * SECOND);
+  expect(transcript().at(-1)).toBe(
+    "1:30 Start running | Run 5 of 8, 1 minute | Halfway through the workout",
+  );
+  expect(phone.noticed("words")).not.toContain("Get ready to run");
+});
+
+describe("a remark that falls due during other words", () => {
+  async function resumeBeforeRemark(ms) {
+    const { actions } = await launchAndStart("w01d1");
+    await phone.pass(290 * SECOND - ms);
+    actions.pause();
+    await phone.pass(10 * SECOND);
+    actions.resume();
+    await phone.pass(9 * SECOND);
+    expect(phone.speech.cutShort).toEqual([]);
+    return transcript().at(-1).split(" | ").slice(1);
+  }
+
+  test("waits for them", async () => {
+    expect(await resumeBeforeRemark(2000)).toEqual([
+      "Warm-up, 12 seconds left",
+      "Get ready to run",
+    ]);
+  });
+
+  test("is dropped if it is stale by then", async () => {
+    expect(await resumeBeforeRemark(100)).toEqual(["Warm-up, 11 seconds left"]);
+  });
+});
+
+test("words that the phone held up for over 3 s after their tone are dropped", async () => {
+  await runLockedUntil(5 * MINUTE + 100);
+  phone.moveClock(4 * SECOND);
+  await phone.pass(10 * SECOND);
+  expect([tonesHeard(), phone.noticed("words", 5 * MINUTE)]).toEqual([["300 run app"], []]);
+});
+
+test("words that a slow engine begins too late are stopped at once", async () => {
+  await runLockedUntil(5 * MINUTE - SECOND);
+  phone.bridge.fail("speak", "answers 5 s late", 1);
+  await phone.pass(10 * SECOND);
+  expect(phone.speech.cutShort).toEqual(["Start running"]);
+});
+
+describe("the next best cue stands in", () => {
+  test("for a dead voice, a tone, which from then on does not wait for it", async () => {
+    phone.storage.seed({ settings: { voiceOn: true, soundOn: false } });
+    await runLockedUntil(4 * MINUTE + 55 * SECOND);
+    phone.speech.isDead = true;
+    await phone.passUntil(6 * MINUTE + 10 * SECOND);
+    phone.speech.isDead = false;
+    await phone.passUntil(8 * MINUTE);
+    expect(tonesHeard()).toEqual(["302 run app", "360 walk app"]);
+    expect(phone.noticed("words").at(-2)).toBe("Start running");
+  });
+
+  test.each([
+    ["a dead voice and a refused tone", { voiceOn: true, soundOn: false }],
+    ["a refused tone", { voiceOn: false, soundOn: true }],
+  ])("for %s, a vibration", async (_, settings) => {
+    phone.permission.state = "denied";
+    phone.storage.seed({ settings });
+    await launchAndStart("w01d1");
+    await phone.pass(4 * MINUTE);
+    phone.speech.isDead = true;
+    phone.bridge.fail("play", "throws");
+    await phone.passUntil(5 * MINUTE + 5 * SECOND);
+    expect(phone.noticed("vibration")).toEqual(Array(5).fill("heavy"));
+  });
+
+  test("only where it is needed: a dead voice beside a working tone changes nothing", async () => {
+    phone.speech.isDead = true;
+    await runLockedUntil(7 * MINUTE);
+    expect(tonesHeard()).toEqual(["300 run app", "360 walk app"]);
+  });
+});
