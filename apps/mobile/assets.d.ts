@@ -5,11 +5,6 @@ declare module "*.wav" {
   export default assetId;
 }
 
-declare module "*.ttf" {
-  const assetId: number;
-  export default assetId;
-}
-
 // Its own declaration file is empty.
 declare module "nativewind/preset" {
   const preset: Partial<import("tailwindcss").Config>;

@@ -1,4 +1,5 @@
 import {
+  describeMainBlock,
   describeInterval,
   earliestIncomplete,
   formatDuration,
@@ -98,3 +99,10 @@ test("percentages round down", () => {
   expect(percentComplete(PLAN, allBut())).toBe(100);
   expect(percentComplete(workoutsOfWeek(1), done("w01d1", "w01d3", "w02d1"))).toBe(66);
 });
+
+test.each([
+  ["w01d1", "8 × run 1:00, walk 1:30"],
+  ["w03d1", "2 × run 1:30, walk 1:30, run 3:00, walk 3:00"],
+  ["w05d2", "Run 8:00, walk 5:00, run 8:00"],
+  ["w12d3", "Run 70:00"],
+])("%s in a line is %s", (id, line) => expect(describeMainBlock(workoutById(id))).toBe(line));

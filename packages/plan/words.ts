@@ -1,4 +1,7 @@
-import type { Interval, IntervalKind, PlanWorkout } from "./types";
+import type { Completion, Interval, IntervalKind, PlanWorkout } from "./types";
+import { EVENT_DISTANCE_KM, EVENT_ID, runningSeconds, totalSeconds } from "./workouts";
+
+export const EVENT_NAME = "10K Event";
 
 const KIND_NAMES: Record<IntervalKind, string> = {
   warmup: "Warm-up walk",
@@ -17,8 +20,42 @@ export const isEventRun = (workout: PlanWorkout, interval: Interval): boolean =>
   workout.isEvent && interval.kind === "run";
 
 export const intervalName = (workout: PlanWorkout, interval: Interval): string =>
-  isEventRun(workout, interval) ? "10K Event" : KIND_NAMES[interval.kind];
+  isEventRun(workout, interval) ? EVENT_NAME : KIND_NAMES[interval.kind];
 
 /** Such as "Run 1:00". */
 export const describeInterval = (workout: PlanWorkout, interval: Interval): string =>
   `${intervalName(workout, interval)} ${formatDuration(interval.seconds)}`;
+
+export const describeDurations = (workout: PlanWorkout): string =>
+  `${formatDuration(totalSeconds(workout))} total · ${runningSeconds(workout) / 60} min running`;
+
+/** What lies between the warm-up and the cool-down, in a line: "8 × run 1:00, walk 1:30". */
+export function describeMainBlock({ intervals }: PlanWorkout): string {
+  const parts = intervals
+    .slice(1, -1)
+    .map(({ kind, seconds }) => `${kind} ${formatDuration(seconds)}`);
+  const repeatsEvery = (length: number): boolean =>
+    parts.length % length === 0 && parts.every((part, index) => part === parts[index % length]);
+  const length = 1 + parts.findIndex((_, index) => repeatsEvery(index + 1));
+  const line = parts.slice(0, length).join(", ");
+  return length < parts.length ? `${parts.length / length} × ${line}` : line.replace("run", "Run");
+}
+
+export const SCHEDULE_ADVICE = "Three runs a week, with a rest day between them.";
+export const PACE_ADVICE = "Run slowly enough to talk, and stop if it hurts.";
+
+const NOTES: Readonly<Record<string, string>> = {
+  w05d3: "This is your first non-stop run. Start slower than you think you need to.",
+  w12d2: "This one is an easy run. Keep it gentle, and save your legs for the 10K.",
+  [EVENT_ID]: `The app measures no distance. If you are not at ${EVENT_DISTANCE_KM} km after 70:00, keep going at your own pace.`,
+};
+
+/** A word for the few workouts that need one. */
+export const noteOn = (workout: PlanWorkout): string | undefined => NOTES[workout.id];
+
+/** Such as "Done Sat 2 Jan", in the phone's time zone. */
+export function describeCompletion({ completedAt }: Completion): string {
+  if (!completedAt) return "Done";
+  const [weekday, month, day] = new Date(completedAt).toDateString().split(" ");
+  return `Done ${weekday} ${Number(day)} ${month}`;
+}

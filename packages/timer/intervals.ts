@@ -1,4 +1,4 @@
-import { type Interval, intervalName, type PlanWorkout } from "@couch-10k/plan";
+import { type Interval, type IntervalKind, intervalName, type PlanWorkout } from "@couch-10k/plan";
 
 /** An interval with its place in the workout. */
 export interface PlacedInterval extends Interval {
@@ -30,3 +30,14 @@ export function countedName(workout: PlanWorkout, interval: PlacedInterval): str
   const name = intervalName(workout, interval);
   return interval.outOf > 1 ? `${name} ${interval.ordinal} of ${interval.outOf}` : name;
 }
+
+const CAPTIONS: Record<IntervalKind, string> = {
+  warmup: "Walk briskly",
+  run: "Slow and steady",
+  walk: "Get your breath back",
+  cooldown: "The running is done",
+};
+
+/** What goes under the countdown: the count, or a word of advice where there is nothing to count. */
+export const intervalCaption = (workout: PlanWorkout, interval: PlacedInterval): string =>
+  interval.outOf > 1 ? countedName(workout, interval) : CAPTIONS[interval.kind];

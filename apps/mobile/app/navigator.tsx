@@ -7,11 +7,11 @@ import {
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { memo, type ReactElement, useEffect, useState } from "react";
 
-import { useOverlay } from "@/src/components/overlay";
 import type { ScreenRequest } from "@/src/store/events";
 import { useTrainer } from "@/src/store/trainer-context";
 import { useColors } from "@/src/theme/colors";
 
+import { OverlayHost } from "./overlay-host";
 import type { Routes } from "./routes";
 import { ProgrammeScreen } from "./screens/programme-screen";
 import { SettingsScreen } from "./screens/settings-screen";
@@ -23,7 +23,6 @@ const Stack = createNativeStackNavigator<Routes>();
 export const Navigator = memo(function Navigator(): ReactElement {
   const { state, events } = useTrainer();
   const navigation = useNavigationContainerRef<Routes>();
-  const show = useOverlay();
   const colors = useColors();
   const [initialState] = useState(() => {
     const { session, progress } = state.getState();
@@ -48,27 +47,30 @@ export const Navigator = memo(function Navigator(): ReactElement {
     }
 
     events.on("screenRequest", open);
-    const unsubscribe = state.subscribe(
-      ({ session }) => session?.state === "finished" && show(null),
-    );
-    return () => {
-      events.off("screenRequest", open);
-      unsubscribe();
-    };
-  }, [state, events, navigation, show]);
+    return () => events.off("screenRequest", open);
+  }, [events, navigation]);
 
   return (
     <NavigationContainer
       ref={navigation}
       initialState={initialState}
-      onStateChange={() => show(null)}
       documentTitle={{ enabled: false }}
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        layout={({ state: { routes, index }, children }) => (
+          <OverlayHost screenKey={routes[index]?.key}>{children}</OverlayHost>
+        )}
+      >
         <Stack.Screen name="Programme" component={ProgrammeScreen} />
         <Stack.Screen name="WorkoutDetail" component={WorkoutDetailScreen} />
-        <Stack.Screen name="Timer" component={TimerScreen} />
+        <Stack.Screen
+          name="Timer"
+          component={TimerScreen}
+          // From iOS 26, a swipe anywhere on the screen would go back.
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen name="Settings" component={SettingsScreen} />
       </Stack.Navigator>
     </NavigationContainer>

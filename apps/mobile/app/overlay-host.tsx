@@ -1,40 +1,61 @@
-import { workoutById } from "@couch-10k/plan";
-import type { ReactElement } from "react";
-import { Modal } from "react-native";
+import { type ReactElement, type ReactNode, useCallback, useEffect, useState } from "react";
+import { View } from "react-native";
 
-import type { Overlay } from "@/src/components/overlay";
-import { Toast } from "@/src/components/toast";
-import { SUMMARY_TITLE, SummarySheet } from "@/src/features/timer/components/summary-sheet";
+import { type Overlay, OverlayContext } from "@/src/components/overlay";
+import { OverlayWindow } from "@/src/components/overlay-window";
+import { ToastContext } from "@/src/components/toast";
+import { TouchShield } from "@/src/components/touch-shield";
+import { SUMMARY } from "@/src/features/timer/components/summary-sheet";
+import { useAnnouncement } from "@/src/lib/use-announcement";
 import { useActions, useTrainerState } from "@/src/store/trainer-context";
 
-interface OverlayHostProps {
-  overlay: Overlay | null;
-  onClose: () => void;
+const TOAST_MS = 6000;
+
+/** The toast whose turn it is. */
+function useToast(): string | undefined {
+  const message = useTrainerState((state) => state.toasts[0]);
+  const { hideToast } = useActions();
+  useAnnouncement(message);
+  useEffect(() => {
+    const timer = message ? setTimeout(hideToast, TOAST_MS) : undefined;
+    return () => clearTimeout(timer);
+  }, [message, hideToast]);
+  return message;
 }
 
-/** The app's only Modal: iOS cannot present one while another is closing. The summary comes first. */
-export function OverlayHost({ overlay, onClose }: OverlayHostProps): ReactElement | null {
-  const { closeSummary, hideToast } = useActions();
-  const toast = useTrainerState((state) => state.toasts[0]);
-  const finishedId = useTrainerState(({ session }) =>
-    session?.state === "finished" ? session.workoutId : null,
-  );
-  const shown = finishedId
-    ? { name: SUMMARY_TITLE, content: <SummarySheet workout={workoutById(finishedId)} /> }
-    : overlay;
-  const snackbar = toast ? <Toast message={toast} onExpire={hideToast} /> : null;
+interface OverlayHostProps {
+  /** Identifies the screen in front. */
+  screenKey: string | undefined;
+  children: ReactNode;
+}
 
-  if (!shown) return snackbar;
+/** Owns all that goes over the screens. An overlay closes with its screen, and for the summary. */
+export function OverlayHost({ screenKey, children }: OverlayHostProps): ReactElement {
+  const { closeSummary } = useActions();
+  const isFinished = useTrainerState((state) => state.session?.state === "finished");
+  const toast = useToast();
+  const scene = isFinished ? SUMMARY.name : screenKey;
+  const [opened, setOpened] = useState({ scene, overlay: null as Overlay | null });
+  if (opened.scene !== scene) setOpened({ scene, overlay: null });
+  const show = useCallback(
+    (overlay: Overlay | null) => setOpened((before) => ({ ...before, overlay })),
+    [],
+  );
+
+  const shown = isFinished ? SUMMARY : opened.overlay;
+  const shield = <TouchShield key={`${screenKey}/${shown?.name}`} />;
   return (
-    <Modal
-      aria-label={shown.name}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={finishedId ? closeSummary : onClose}
-    >
-      {shown.content}
-      {snackbar}
-    </Modal>
+    <OverlayContext value={show}>
+      <View className="flex-1">
+        <ToastContext value={shown ? undefined : toast}>{children}</ToastContext>
+        {shield}
+        {shown && (
+          <OverlayWindow name={shown.name} onClose={isFinished ? closeSummary : () => show(null)}>
+            <ToastContext value={toast}>{shown.content}</ToastContext>
+            {shield}
+          </OverlayWindow>
+        )}
+      </View>
+    </OverlayContext>
   );
 }

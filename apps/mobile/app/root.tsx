@@ -1,24 +1,33 @@
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
-import { type ReactElement, useEffect, useState } from "react";
+import { type ReactElement, useEffect } from "react";
+import { ErrorBoundary, type FallbackProps } from "react-error-boundary";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 
-import { type Overlay, OverlayContext } from "@/src/components/overlay";
+import { causeOf, logFailure } from "@/src/lib/log";
 import { type Trainer, TrainerContext } from "@/src/store/trainer-context";
 
-import { LoadFailure } from "./load-failure";
+import { FailureScreen } from "./failure-screen";
 import { Navigator } from "./navigator";
-import { OverlayHost } from "./overlay-host";
+
+function CrashScreen({ error, resetErrorBoundary }: FallbackProps): ReactElement {
+  return (
+    <FailureScreen
+      title="Something went wrong"
+      hint="Your progress is safe, and a workout that is under way goes on."
+      cause={causeOf(error)}
+      onRetry={() => resetErrorBoundary()}
+    />
+  );
+}
 
 export function Root({ trainer }: { trainer: Trainer }): ReactElement | null {
   const loading = useStore(trainer.state, (state) => state.loading);
-  const [overlay, setOverlay] = useState<Overlay | null>(null);
   const isWaiting = loading.status === "pending";
 
   useEffect(() => () => trainer.events.emit("unmount"), [trainer]);
-
   useEffect(() => {
     if (!isWaiting) hideSplashScreen();
   }, [isWaiting]);
@@ -28,11 +37,24 @@ export function Root({ trainer }: { trainer: Trainer }): ReactElement | null {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <TrainerContext value={trainer}>
-          <OverlayContext value={setOverlay}>
-            <StatusBar style="auto" />
-            {loading.status === "failed" ? <LoadFailure cause={loading.cause} /> : <Navigator />}
-            <OverlayHost overlay={overlay} onClose={() => setOverlay(null)} />
-          </OverlayContext>
+          <StatusBar style="auto" />
+          <ErrorBoundary
+            FallbackComponent={CrashScreen}
+            onError={(error, { componentStack }) =>
+              logFailure("show a screen", causeOf(error) + componentStack)
+            }
+          >
+            {loading.status === "failed" ? (
+              <FailureScreen
+                title="Couldn't read your progress"
+                hint="Nothing has been changed or deleted."
+                cause={loading.cause}
+                onRetry={() => void trainer.load()}
+              />
+            ) : (
+              <Navigator />
+            )}
+          </ErrorBoundary>
         </TrainerContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -7,8 +7,13 @@ import type { Trainer } from "@/src/store/trainer-context";
 
 import { launch } from "./launch";
 import { phone } from "./phone/phone";
+import { IS_ANDROID } from "./phone/system";
 
 type Name = string | RegExp;
+
+/** VoiceOver knows neither of these roles, so on iOS they are buttons. */
+export const TAB = IS_ANDROID ? "tab" : "button";
+export const MENU_ITEM = IS_ANDROID ? "menuitem" : "button";
 
 /** Does something to the phone, then lets the screens follow. */
 export const onPhone = async (action: () => unknown): Promise<void> =>
@@ -50,7 +55,7 @@ export const type = (label: string, text: string): Promise<void> =>
 
 export async function openSettings(): Promise<void> {
   await tap("More options");
-  await tap("Settings", "menuitem");
+  await tap("Settings", MENU_ITEM);
 }
 
 export async function startNextWorkout(): Promise<void> {
@@ -64,6 +69,10 @@ export async function skipToTheEnd(): Promise<void> {
     await tap("Skip interval");
   }
 }
+
+/** Android's Back button, or VoiceOver's scrub, made while this element has the focus. */
+export const escapeFrom = (element: ReturnType<typeof screen.getByRole>): Promise<void> =>
+  onPhone(() => fireEvent(element, IS_ANDROID ? "requestClose" : "accessibilityEscape"));
 
 /** The colour of the nearest thing behind an element that has one. */
 export function colourBehind(element: ReturnType<typeof screen.getByRole> | null): unknown {

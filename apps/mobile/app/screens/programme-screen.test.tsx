@@ -1,14 +1,18 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 
 import { ALL_IDS, completionsOf } from "@/test/fixtures/completions";
-import { SECOND } from "@/test/launch";
+import { MINUTE, SECOND } from "@/test/launch";
 import { phone } from "@/test/phone/phone";
 import {
+  escapeFrom,
   longPress,
+  MENU_ITEM,
   onPhone,
   openApp,
   skipToTheEnd,
   startNextWorkout,
+  TAB,
   tap,
   wait,
 } from "@/test/runner";
@@ -17,7 +21,7 @@ const button = (name) => screen.getByRole("button", { name });
 
 test("browsing weeks leaves the position alone, and after W3D1 Continue offers W3D2", async () => {
   await openApp();
-  await tap("Week 3", "tab");
+  await tap("Week 3", TAB);
   expect(button("Continue: Week 1 · Day 1")).toBeOnTheScreen();
   await tap(/^Day 1/);
   await tap("Start");
@@ -34,18 +38,21 @@ test("the 10K shows its target, and completes the programme with the true count"
   expect(screen.getByText(/keep going at your own pace/)).toBeOnTheScreen();
   await tap("Start");
   await skipToTheEnd();
-  expect(screen.getByText(/keep going at your own pace/)).toBeOnTheScreen();
+  expect(screen.getByText(/^That was your 10K/)).toBeOnTheScreen();
+  expect(screen.queryByText(/keep going/)).toBeNull();
   await tap("Done");
   expect(screen.getByRole("heading", { name: "Programme complete" })).toBeOnTheScreen();
   expect(screen.getByText(/^33 of 36/)).toBeOnTheScreen();
   expect(screen.getByRole("progressbar")).toHaveTextContent("91%");
+  await tap("Repeat the 10K");
+  expect(screen.getByRole("heading", { name: "Week 12 · Day 3" })).toBeOnTheScreen();
 });
 
 test("a long press on an incomplete day or week gives a short haptic and nothing else", async () => {
   phone.storage.seed({ completions: completionsOf("w01d1") });
   await openApp();
   await longPress(/^Day 2/);
-  await longPress("Week 1, current", "tab");
+  await longPress("Week 1, current", TAB);
   expect(phone.noticed("vibration")).toEqual(["light", "light"]);
   expect(screen.queryByRole("button", { name: "Cancel" })).toBeNull();
 });
@@ -65,15 +72,78 @@ test("a screen reader resets a day through its action, which leaves a live worko
   expect(button("Return to workout, Week 1 · Day 2")).toBeOnTheScreen();
 });
 
-test("a failed save shows its toast for a while, over the summary too", async () => {
+test("a fresh Programme gives the weekly rhythm, and no hint about resetting", async () => {
+  await openApp();
+  expect(screen.getByText(/^Three runs a week, with a rest day/)).toBeOnTheScreen();
+  expect(screen.queryByText(/^Long-press/)).toBeNull();
+});
+
+test("a completed card says when, if that is known, and brings the hint about resetting", async () => {
+  const { w01d1, w01d2 } = completionsOf("w01d1", "w01d2");
+  const completedAt = new Date(2027, 0, 2, 23, 59).toISOString();
+  phone.storage.seed({
+    completions: { w01d1: { ...w01d1, completedAt }, w01d2: { ...w01d2, completedAt: undefined } },
+  });
+  await openApp();
+  expect(button(/^Day 1.*, Done Sat 2 Jan, complete$/)).toHaveTextContent(/Done Sat 2 Jan/);
+  expect(button(/^Day 2.*, Done, complete$/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Long-press/)).toBeOnTheScreen();
+});
+
+test("the live card shows the interval and counts it down", async () => {
+  await openApp();
+  await startNextWorkout();
+  await wait(5 * MINUTE + 10 * SECOND);
+  await tap("Back");
+  expect(button(/^Return to workout/)).toHaveTextContent(/Run 1 of 8.*0:50$/);
+  await wait(51 * SECOND);
+  expect(button(/^Return to workout/)).toHaveTextContent(/Walk 1 of 8.*1:29$/);
+});
+
+test("resetting a week by its chip shows that week", async () => {
+  phone.storage.seed({ completions: completionsOf(...ALL_IDS.slice(0, 33)) });
+  await openApp();
+  await longPress("Week 1, complete", TAB);
+  await tap("Reset");
+  expect(screen.getByRole(TAB, { selected: true })).toHaveAccessibleName("Week 1, current");
+});
+
+test("a screen reader can close the menu, and acts on a control without a touch", async () => {
+  await openApp();
+  await tap("More options");
+  await escapeFrom(screen.getByRole(MENU_ITEM, { name: "Settings" }));
+  expect(screen.queryByText("Settings")).toBeNull();
+  await onPhone(() => fireEvent(button(/^Continue/), "accessibilityTap"));
+  expect(button("Start")).toBeOnTheScreen();
+});
+
+test("a failed save shows its toast over the summary, and the Programme says so until it works", async () => {
   await openApp();
   await startNextWorkout();
   phone.storage.fillUp();
   await tap("End");
   await tap("Mark as complete");
   expect(screen.getByRole("alert")).toHaveTextContent("Couldn't save progress");
-  await wait(10 * SECOND);
+  await tap("Done");
+  await wait(MINUTE);
   expect(screen.queryByRole("alert")).toBeNull();
+  expect(screen.getByText(/not saved yet/)).toBeOnTheScreen();
+  phone.storage.recover();
+  await wait(15 * SECOND);
+  expect(screen.queryByText(/not saved yet/)).toBeNull();
+});
+
+test("damage is told of even if a failed save follows, and a screen reader hears both", async () => {
+  AccessibilityInfo.announceForAccessibility.mockClear();
+  const messages = ["Some saved data could not be read", "Couldn't save progress"];
+  phone.storage.texts.set("completions", '{"w01d1":{"id":"0b9f');
+  phone.storage.fillUp();
+  await openApp();
+  for (const message of messages) {
+    expect(screen.getByRole("alert")).toHaveTextContent(message);
+    await wait(6 * SECOND);
+  }
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls.flat()).toEqual(messages);
 });
 
 test.each([

@@ -1,4 +1,4 @@
-import { type PlanWorkout, workoutAt, workoutTitle } from "@couch-10k/plan";
+import { isProgrammeComplete, type PlanWorkout, workoutAt, workoutTitle } from "@couch-10k/plan";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
@@ -10,6 +10,7 @@ import { Footer, Screen } from "@/src/components/screen";
 import { AdArea } from "@/src/features/ads/ad-area";
 import { LiveWorkoutCard } from "@/src/features/programme/components/live-workout-card";
 import { Overview } from "@/src/features/programme/components/overview";
+import { UnsavedNotice } from "@/src/features/programme/components/unsaved-notice";
 import { WeekChips } from "@/src/features/programme/components/week-chips";
 import { WeekDays } from "@/src/features/programme/components/week-days";
 import { useTrainerState } from "@/src/store/trainer-context";
@@ -18,6 +19,9 @@ import type { ScreenProps } from "../routes";
 
 export function ProgrammeScreen({ navigation, route }: ScreenProps<"Programme">): ReactElement {
   const current = useTrainerState((state) => workoutAt(state.progress));
+  const isComplete = useTrainerState((state) =>
+    isProgrammeComplete(state.progress, state.completions),
+  );
   const show = useOverlay();
   const { week } = route.params;
 
@@ -36,7 +40,7 @@ export function ProgrammeScreen({ navigation, route }: ScreenProps<"Programme">)
         <>
           <Footer>
             <Button
-              label={`Continue: ${workoutTitle(current)}`}
+              label={isComplete ? "Repeat the 10K" : `Continue: ${workoutTitle(current)}`}
               size="large"
               onPress={() => open(current)}
             />
@@ -45,6 +49,7 @@ export function ProgrammeScreen({ navigation, route }: ScreenProps<"Programme">)
         </>
       }
     >
+      <UnsavedNotice />
       <View className="gap-4 py-4">
         <LiveWorkoutCard />
         <Overview />

@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { version } from "@/package.json";
+import { MINUTE } from "@/test/launch";
 import { phone } from "@/test/phone/phone";
 import {
   closeApp,
@@ -10,6 +11,7 @@ import {
   startNextWorkout,
   tap,
   type,
+  wait,
 } from "@/test/runner";
 
 test("the switches are remembered, and About gives the version", async () => {
@@ -49,4 +51,37 @@ test("Reset all removes a live workout and its cues", async () => {
   expect(phone.storage.read("session")).toBeNull();
   expect(phone.notifications.pending.size).toBe(0);
   expect(phone.audio.playing).not.toContain("heartbeat");
+});
+
+test("typing reset in small letters brings a hint about capitals", async () => {
+  await openApp();
+  await openSettings();
+  await tap("Reset all progress");
+  await type("Type RESET to confirm", "Reset ");
+  expect(screen.getByRole("alert")).toHaveTextContent("Use capital letters: RESET");
+  expect(screen.getByRole("button", { name: "Reset" })).toBeDisabled();
+  await type("Type RESET to confirm", "RESET");
+  expect(screen.queryByRole("alert")).toBeNull();
+});
+
+test("a workout that ends while the store page is open has its summary, and Start works after", async () => {
+  await openApp();
+  await startNextWorkout();
+  await tap("Back");
+  await openSettings();
+  await tap("Get the ad-free edition");
+  await onPhone(() => phone.moveClock(30 * MINUTE));
+  await wait(1000);
+  await tap("Done");
+  await startNextWorkout();
+  expect(screen.getByRole("timer")).toHaveTextContent("5:00");
+});
+
+test("a store page that cannot be opened is told of, and logged", async () => {
+  phone.bridge.fail("openBrowserAsync", "throws");
+  await openApp();
+  await openSettings();
+  await tap("Get the ad-free edition");
+  expect(screen.getByRole("alert")).toHaveTextContent("Couldn't open the store page");
+  expect(phone.warnings).toEqual([expect.stringMatching(/store page: openBrowserAsync failed$/)]);
 });

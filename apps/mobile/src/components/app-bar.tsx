@@ -2,10 +2,8 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import type { IconName } from "@/src/theme/icon-set";
-
 import { AppText } from "./app-text";
-import { Icon } from "./icon";
+import { Icon, type IconName } from "./icon";
 import { Touchable } from "./touchable";
 
 interface AppBarProps {

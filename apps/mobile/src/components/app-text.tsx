@@ -3,15 +3,38 @@ import { Text, type TextProps } from "react-native";
 
 import { type ColorToken, useColors } from "@/src/theme/colors";
 
+/**
+ * Text grows with the system's size until its longest word would break on a 320 dp screen: to
+ * twice its size, and headings a little less. The `web:` classes set the same limit in a browser.
+ */
 const VARIANTS = {
-  headline: "font-strong text-2xl",
-  title: "font-strong text-xl",
-  label: "font-strong text-base",
-  body: "font-regular text-base",
-  hint: "font-regular text-sm",
-  tag: "font-strong text-xs uppercase tracking-wide",
+  headline: {
+    maxScale: 1.5,
+    classes: "font-strong text-2xl web:text-[length:min(1.5rem,36px)] web:leading-[1.33]",
+  },
+  title: {
+    maxScale: 1.6,
+    classes: "font-strong text-xl web:text-[length:min(1.25rem,32px)] web:leading-[1.4]",
+  },
+  label: {
+    maxScale: 2,
+    classes: "font-strong text-base web:text-[length:min(1rem,32px)] web:leading-normal",
+  },
+  body: {
+    maxScale: 2,
+    classes: "font-regular text-base web:text-[length:min(1rem,32px)] web:leading-normal",
+  },
+  hint: {
+    maxScale: 2,
+    classes: "font-regular text-sm web:text-[length:min(0.875rem,28px)] web:leading-[1.43]",
+  },
+  tag: {
+    maxScale: 2,
+    classes:
+      "font-strong text-xs uppercase tracking-wide web:text-[length:min(0.75rem,24px)] web:leading-[1.33]",
+  },
   /** Sized by its caller, and already large, so it leaves the room to the text that must grow. */
-  figure: "font-strong",
+  figure: { maxScale: 1, classes: "font-strong" },
 };
 
 interface AppTextProps extends TextProps {
@@ -30,11 +53,13 @@ export function AppText({
   ...props
 }: AppTextProps): ReactElement {
   const colors = useColors();
+  const { maxScale, classes } = VARIANTS[variant];
   return (
     <Text
-      allowFontScaling={variant !== "figure"}
+      allowFontScaling={maxScale > 1}
+      maxFontSizeMultiplier={maxScale}
       {...props}
-      className={`max-w-full shrink ${VARIANTS[variant]} ${className}`}
+      className={`max-w-full shrink ${classes} ${className}`}
       style={[{ color: colors[color] }, tabular && { fontVariant: ["tabular-nums"] }, style]}
     />
   );

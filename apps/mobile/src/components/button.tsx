@@ -1,23 +1,23 @@
 import type { ReactElement } from "react";
 
 import type { ColorToken } from "@/src/theme/colors";
-import type { IconName } from "@/src/theme/icon-set";
 
 import { AppText } from "./app-text";
-import { Icon } from "./icon";
+import { Icon, type IconName } from "./icon";
 import { Touchable } from "./touchable";
 
 const KINDS = {
   filled: { surface: "bg-primary px-6", color: "on-primary" },
   tonal: { surface: "bg-line px-4", color: "ink" },
   text: { surface: "px-4", color: "primary" },
+  onStage: { surface: "border-2 border-on-stage px-4", color: "on-stage" },
   danger: { surface: "px-4", color: "danger" },
 } satisfies Record<string, { surface: string; color: ColorToken }>;
 
 const SIZES = {
   regular: { height: "", text: "label", icon: 22 },
   large: { height: "min-h-14", text: "label", icon: 22 },
-  huge: { height: "min-h-20", text: "headline", icon: 36 },
+  huge: { height: "min-h-16", text: "headline", icon: 36 },
 } as const;
 
 export interface ButtonProps {

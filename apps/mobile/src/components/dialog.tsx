@@ -19,9 +19,35 @@ function Dialog({ title, hint, answers, mustType }: Question): ReactElement {
   const [typed, setTyped] = useState("");
   const close = (): void => show(null);
   const fieldLabel = `Type ${mustType} to confirm`;
+  const word = typed.trim();
+  const lacksCapitals = word !== mustType && word.toUpperCase() === mustType;
+
+  const buttons = (
+    <View
+      className={`p-4 ${answers.length > 1 ? "flex-col-reverse items-end" : "flex-row flex-wrap justify-end"}`}
+    >
+      <Button label="Cancel" kind="text" onPress={close} />
+      {answers.map(({ label, onPress, kind = "danger" }) => (
+        <Button
+          key={label}
+          label={label}
+          kind={kind}
+          disabled={mustType !== undefined && word !== mustType}
+          onPress={() => {
+            close();
+            onPress();
+          }}
+        />
+      ))}
+    </View>
+  );
 
   return (
-    <Panel place={mustType ? "top" : "centre"} onPressOutside={mustType ? undefined : close}>
+    <Panel
+      place={mustType ? "top" : "centre"}
+      onPressOutside={mustType ? undefined : close}
+      footer={buttons}
+    >
       <View className="gap-3 px-6 pt-6">
         <AppText role="heading" variant="title">
           {title}
@@ -35,29 +61,18 @@ function Dialog({ title, hint, answers, mustType }: Question): ReactElement {
               autoFocus
               autoCapitalize="characters"
               autoCorrect={false}
+              maxFontSizeMultiplier={2}
               value={typed}
               onChangeText={setTyped}
               className="min-h-12 rounded-xl border border-muted px-4 font-regular text-base text-ink"
             />
+            {lacksCapitals && (
+              <AppText role="alert" variant="hint" color="danger">
+                Use capital letters: {mustType}
+              </AppText>
+            )}
           </View>
         )}
-      </View>
-      <View
-        className={`p-4 ${answers.length > 1 ? "flex-col-reverse items-end" : "flex-row flex-wrap justify-end"}`}
-      >
-        <Button label="Cancel" kind="text" onPress={close} />
-        {answers.map(({ label, onPress, kind = "danger" }) => (
-          <Button
-            key={label}
-            label={label}
-            kind={kind}
-            disabled={mustType !== undefined && typed.trim() !== mustType}
-            onPress={() => {
-              close();
-              onPress();
-            }}
-          />
-        ))}
       </View>
     </Panel>
   );

@@ -1,7 +1,10 @@
+// By its path: the package's index would ship every family's font.
+import MaterialIcons from "@expo/vector-icons/MaterialIcons";
 import type { ReactElement } from "react";
 
 import { type ColorToken, useColors } from "@/src/theme/colors";
-import { type IconName, IconSet } from "@/src/theme/icon-set";
+
+export type IconName = keyof typeof MaterialIcons.glyphMap;
 
 interface IconProps {
   name: IconName;
@@ -11,5 +14,5 @@ interface IconProps {
 
 /** Decoration only: the control that holds it has the name. */
 export function Icon({ name, color = "ink", size = 24 }: IconProps): ReactElement {
-  return <IconSet aria-hidden name={name} size={size} color={useColors()[color]} />;
+  return <MaterialIcons aria-hidden name={name} size={size} color={useColors()[color]} />;
 }

@@ -2,6 +2,8 @@ import type { ReactElement, ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { ScreenToast } from "./toast";
+
 interface ScreenProps {
   appBar: ReactElement;
   children: ReactNode;
@@ -20,11 +22,12 @@ export function Screen({ appBar, children, footer }: ScreenProps): ReactElement 
       <ScrollView tabIndex={0} contentContainerClassName="grow">
         {children}
       </ScrollView>
+      <ScreenToast />
       {footer}
     </View>
   );
 }
 
 export function Footer({ children }: { children: ReactNode }): ReactElement {
-  return <View className="gap-2 border-t border-line px-4 py-3">{children}</View>;
+  return <View className="gap-1 border-t border-line px-4 py-2">{children}</View>;
 }

@@ -5,7 +5,7 @@ import { AppText } from "./app-text";
 /** A label and its figure, read as one: "Elapsed 0:01". */
 export function Stat({ label, value }: { label: string; value: string }): ReactElement {
   return (
-    <AppText color="muted" className="leading-7">
+    <AppText color="muted" className="native:leading-7">
       {label}{" "}
       <AppText variant="title" tabular>
         {value}

@@ -1,34 +1,24 @@
-import { type ReactElement, useEffect } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { createContext, type ReactElement, useContext } from "react";
 import { View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
-
-import { useVoiceOverAnnouncement } from "@/src/lib/use-voice-over-announcement";
 
 import { AppText } from "./app-text";
 
-const SHOWN_FOR_MS = 6000;
-
-interface ToastProps {
-  message: string;
-  onExpire: () => void;
-}
-
-/** A snackbar. It sits at the top, because the foot of each screen holds its main control. */
-export function Toast({ message, onExpire }: ToastProps): ReactElement {
-  useVoiceOverAnnouncement(message);
-  useEffect(() => {
-    const timer = setTimeout(onExpire, SHOWN_FOR_MS);
-    return () => clearTimeout(timer);
-  }, [message, onExpire]);
-
+/** A snackbar. It takes room of its own, so it covers nothing. */
+export function Toast({ message }: { message: string }): ReactElement {
   return (
-    <View
-      className="pointer-events-none absolute inset-x-4 rounded-xl bg-ink px-4 py-3"
-      style={{ top: useSafeAreaInsets().top + 64 }}
-    >
-      <AppText role="alert" aria-live="assertive" color="page">
+    <View className="mx-2 my-1 rounded bg-ink px-4 py-2">
+      <AppText role="alert" variant="hint" color="page">
         {message}
       </AppText>
     </View>
   );
+}
+
+/** The toast that the screen in front is to show. */
+export const ToastContext = createContext<string | undefined>(undefined);
+
+export function ScreenToast(): ReactElement | null {
+  const message = useContext(ToastContext);
+  return useIsFocused() && message ? <Toast message={message} /> : null;
 }

@@ -132,14 +132,14 @@ function check({ stretches, moves, kills }) {
     .filter((end) => !phone.log("tone").some((tone) => isFor(end, tone)))
     .filter(({ at, to }) => to > at + LATEST_MS)
     .filter(({ at }) => !wasWithdrawn(at) && !isUnsettled(at) && !wasRushed(at));
-  const repeated = due.filter(
-    (end) => tones.filter((tone) => tone.from === "app" && isFor(end, tone)).length > 1,
+  const late = due.filter((end) =>
+    tones.some((tone) => tone.from === "app" && isFor(end, tone) && tone.at > end.at + 500),
   );
   const strays = tones
     .filter((tone) => !due.some((end) => isFor(end, tone)))
     .filter(({ at, from }) => from === "app" || !(followsMove(at) || isUnsettled(at)));
 
-  expect({ missed, repeated, strays }).toEqual({ missed: [], repeated: [], strays: [] });
+  expect({ missed, late, strays }).toEqual({ missed: [], late: [], strays: [] });
   expect([phone.leftovers, phone.service.crashes]).toEqual([[], []]);
 }
 

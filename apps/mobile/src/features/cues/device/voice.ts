@@ -43,7 +43,7 @@ export function createVoice({ clock, attempt }: Edge): Voice {
           onDone: onEnd,
           onStopped: onEnd,
           onError(error) {
-            reject(error);
+            reject(error.message || "The speech engine reported an error.");
             onEnd();
           },
         });

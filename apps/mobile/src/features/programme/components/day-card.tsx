@@ -1,15 +1,20 @@
-import { type PlanWorkout, workoutAt } from "@couch-10k/plan";
+import {
+  describeCompletion,
+  describeDurations,
+  EVENT_NAME,
+  type PlanWorkout,
+  workoutAt,
+} from "@couch-10k/plan";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { AppText } from "@/src/components/app-text";
-import { Holdable } from "@/src/components/holdable";
 import { Icon } from "@/src/components/icon";
+import { LongPressable } from "@/src/components/long-pressable";
 import { SegmentedBar } from "@/src/components/segmented-bar";
 import { useTrainerState } from "@/src/store/trainer-context";
 
-import { useResetHold } from "../use-reset-hold";
-import { describeDurations } from "../workout-words";
+import { useResetAction } from "../use-reset-action";
 
 interface DayCardProps {
   workout: PlanWorkout;
@@ -17,36 +22,38 @@ interface DayCardProps {
 }
 
 export function DayCard({ workout, onOpen }: DayCardProps): ReactElement {
-  const hold = useResetHold([workout], `Reset Week ${workout.week} Day ${workout.day}`);
-  const isNext = useTrainerState((state) => workoutAt(state.progress) === workout) && !hold;
-  const title = `Day ${workout.day}${workout.isEvent ? " · 10K Event" : ""}`;
+  const completion = useTrainerState((state) => state.completions[workout.id]);
+  const isNext = useTrainerState((state) => workoutAt(state.progress) === workout) && !completion;
+  const reset = useResetAction([workout], `Reset Week ${workout.week} Day ${workout.day}`);
+  const title = `Day ${workout.day}${workout.isEvent ? ` · ${EVENT_NAME}` : ""}`;
   const durations = describeDurations(workout);
+  const status = completion ? describeCompletion(completion) : isNext && "Up next";
   return (
-    <Holdable
-      label={`${title}, ${durations}${hold ? ", complete" : ""}`}
+    <LongPressable
+      label={[title, durations, status, completion && "complete"].filter(Boolean).join(", ")}
       onPress={() => onOpen(workout)}
-      hold={hold}
+      longPressAction={completion ? reset : null}
       className={`gap-3 rounded-2xl border bg-card p-4 ${isNext ? "border-primary" : "border-line"}`}
     >
       <View className="flex-row items-center gap-2">
         <View className="flex-1 gap-0.5">
           <View className="flex-row flex-wrap items-center gap-x-2">
             <AppText variant="label">{title}</AppText>
-            {isNext && (
-              <AppText variant="tag" color="primary">
-                Up next
+            {status && (
+              <AppText variant="tag" color={completion ? "done" : "primary"}>
+                {status}
               </AppText>
             )}
           </View>
           <AppText variant="hint">{durations}</AppText>
         </View>
         <Icon
-          name={hold ? "check-circle" : "chevron-right"}
-          color={hold ? "done" : "muted"}
+          name={completion ? "check-circle" : "chevron-right"}
+          color={completion ? "done" : "muted"}
           size={28}
         />
       </View>
       <SegmentedBar workout={workout} height={18} />
-    </Holdable>
+    </LongPressable>
   );
 }

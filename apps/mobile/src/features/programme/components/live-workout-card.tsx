@@ -1,5 +1,6 @@
-import { workoutById, workoutTitle } from "@couch-10k/plan";
-import { isLive } from "@couch-10k/timer";
+import { formatDuration, type PlanWorkout, workoutById, workoutTitle } from "@couch-10k/plan";
+import { countedName, isLive } from "@couch-10k/timer";
+import { useIsFocused } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
@@ -7,28 +8,44 @@ import { AppText } from "@/src/components/app-text";
 import { Icon } from "@/src/components/icon";
 import { Touchable } from "@/src/components/touchable";
 import { useActions, useTrainerState } from "@/src/store/trainer-context";
+import { useCurrentInterval } from "@/src/store/use-current-interval";
 
-export function LiveWorkoutCard(): ReactElement | null {
-  const session = useTrainerState((state) => state.session);
+function LiveCard({ workout }: { workout: PlanWorkout }): ReactElement {
   const { openTimer } = useActions();
-  if (!isLive(session)) return null;
-
-  const isPaused = session.state === "paused";
-  const title = `${workoutTitle(workoutById(session.workoutId))}${isPaused ? ", paused" : ""}`;
+  const isPaused = useTrainerState((state) => state.session?.state === "paused");
+  const interval = useCurrentInterval(workout);
+  // Under another screen it stands still, so that only the screen in front renders each second.
+  const isFocused = useIsFocused();
+  const secondsLeft = useTrainerState((state) =>
+    isFocused ? interval.endSec - state.elapsedSec : interval.seconds,
+  );
+  const title = `${workoutTitle(workout)}${isPaused ? ", paused" : ""}`;
+  const name = countedName(workout, interval);
   return (
     <Touchable
       label={`Return to workout, ${title}`}
+      accessibilityHint={name}
       onPress={openTimer}
-      className="mx-4 flex-row items-center gap-3 rounded-2xl border-2 border-done bg-done-tint p-4"
+      className="mx-4 flex-row flex-wrap items-center gap-x-3 rounded-2xl border-2 border-done bg-done-tint p-4"
     >
-      <Icon name={isPaused ? "pause-circle" : "timer"} color="done" size={32} />
-      <View className="flex-1 gap-0.5">
+      <View className="max-w-full grow basis-[8rem] gap-0.5">
         <AppText variant="tag" color="done">
           Return to workout
         </AppText>
-        <AppText variant="label">{title}</AppText>
+        <AppText variant="label">{name}</AppText>
+        <AppText variant="hint">{title}</AppText>
       </View>
-      <Icon name="chevron-right" color="done" size={28} />
+      <View className="flex-row items-center gap-1">
+        <Icon name={isPaused ? "pause-circle" : "timer"} color="done" />
+        <AppText variant="headline" tabular>
+          {formatDuration(secondsLeft)}
+        </AppText>
+      </View>
     </Touchable>
   );
+}
+
+export function LiveWorkoutCard(): ReactElement | null {
+  const liveId = useTrainerState(({ session }) => (isLive(session) ? session.workoutId : null));
+  return liveId ? <LiveCard workout={workoutById(liveId)} /> : null;
 }

@@ -1,4 +1,11 @@
-import { countComplete, isProgrammeComplete, percentComplete, PLAN, WEEKS } from "@couch-10k/plan";
+import {
+  countComplete,
+  isProgrammeComplete,
+  percentComplete,
+  PLAN,
+  SCHEDULE_ADVICE,
+  WEEKS,
+} from "@couch-10k/plan";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
@@ -19,9 +26,10 @@ export function Overview(): ReactElement {
             ? "Programme complete"
             : `Week ${progress.currentWeek} of ${WEEKS.length}`}
         </AppText>
-        <AppText variant="hint">
+        <AppText variant="hint" color="ink">
           {countComplete(PLAN, completions)} of {PLAN.length} workouts done
         </AppText>
+        <AppText variant="hint">{SCHEDULE_ADVICE}</AppText>
       </View>
     </View>
   );

@@ -27,14 +27,12 @@ export function ProgressRing({ percent }: { percent: number }): ReactElement {
       <View className="absolute -rotate-90">
         <Svg width={SIZE} height={SIZE}>
           <Circle {...CIRCLE} stroke={colors.line} />
-          {percent > 0 && (
-            <Circle
-              {...CIRCLE}
-              stroke={colors.done}
-              strokeLinecap="round"
-              strokeDasharray={[(CIRCUMFERENCE * percent) / 100, CIRCUMFERENCE]}
-            />
-          )}
+          {/* With square ends, since round ones would close the gap at 97%. */}
+          <Circle
+            {...CIRCLE}
+            stroke={colors.done}
+            strokeDasharray={[(CIRCUMFERENCE * percent) / 100, CIRCUMFERENCE]}
+          />
         </Svg>
       </View>
       <AppText variant="figure" className="text-[22px]">

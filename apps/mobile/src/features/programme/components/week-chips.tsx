@@ -1,45 +1,58 @@
-import { WEEKS, workoutsOfWeek } from "@couch-10k/plan";
+import { percentComplete, WEEKS, workoutsOfWeek } from "@couch-10k/plan";
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/src/components/app-text";
-import { Holdable } from "@/src/components/holdable";
 import { Icon } from "@/src/components/icon";
+import { LongPressable } from "@/src/components/long-pressable";
 import { useTrainerState } from "@/src/store/trainer-context";
 
-import { useResetHold } from "../use-reset-hold";
+import { useResetAction } from "../use-reset-action";
+
+const MARGIN = 16;
+const GAP = 8;
+const NARROWEST_CHIP = 58;
+
+/** A width at which the screen's edge cuts a chip in half, which shows that the row scrolls. */
+function chipWidthFor(screenWidth: number): number {
+  const room = screenWidth - MARGIN;
+  const wholeChips = Math.floor((room - NARROWEST_CHIP / 2) / (NARROWEST_CHIP + GAP));
+  return (room - wholeChips * GAP) / (wholeChips + 0.5);
+}
 
 interface WeekChipsProps {
   selectedWeek: number;
   onSelect: (week: number) => void;
 }
 
-function WeekChip({
-  week,
-  selectedWeek,
-  onSelect,
-}: WeekChipsProps & { week: number }): ReactElement {
+function WeekChip(props: WeekChipsProps & { week: number; minWidth: number }): ReactElement {
+  const { week, selectedWeek, onSelect, minWidth } = props;
+  const workouts = workoutsOfWeek(week);
   const isCurrent = useTrainerState((state) => state.progress.currentWeek === week);
-  const hold = useResetHold(workoutsOfWeek(week), `Reset all of Week ${week}`);
+  const isComplete = useTrainerState(
+    (state) => percentComplete(workouts, state.completions) === 100,
+  );
+  const reset = useResetAction(workouts, `Reset all of Week ${week}`);
   const isSelected = week === selectedWeek;
   return (
-    <Holdable
+    <LongPressable
       role="tab"
-      label={`Week ${week}${isCurrent ? ", current" : ""}${hold ? ", complete" : ""}`}
+      label={`Week ${week}${isCurrent ? ", current" : ""}${isComplete ? ", complete" : ""}`}
       aria-selected={isSelected}
       onPress={() => onSelect(week)}
-      hold={hold}
+      longPressAction={isComplete ? reset : null}
+      style={{ minWidth }}
       className={[
-        "flex-row items-center justify-center gap-0.5 rounded-xl border-2 px-3",
+        "flex-row items-center justify-center rounded-xl border-2 px-1",
         isSelected ? "bg-primary" : "bg-card",
         isSelected || isCurrent ? "border-primary" : "border-card",
       ].join(" ")}
     >
-      {hold && <Icon name="check" size={18} color={isSelected ? "on-primary" : "done"} />}
+      {isComplete && <Icon name="check" size={16} color={isSelected ? "on-primary" : "done"} />}
       <AppText variant="label" color={isSelected ? "on-primary" : "ink"}>
         W{week}
       </AppText>
-    </Holdable>
+    </LongPressable>
   );
 }
 
@@ -69,11 +82,17 @@ function ChipScroller({ week, children }: { week: number; children: ReactNode })
 }
 
 export function WeekChips(props: WeekChipsProps): ReactElement {
+  const minWidth = chipWidthFor(useWindowDimensions().width);
   return (
     <ChipScroller week={props.selectedWeek}>
-      <View role="tablist" aria-label="Weeks" className="flex-row gap-2 px-4">
+      <View
+        role="tablist"
+        aria-label="Weeks"
+        className="flex-row"
+        style={{ gap: GAP, paddingHorizontal: MARGIN }}
+      >
         {WEEKS.map((week) => (
-          <WeekChip key={week} week={week} {...props} />
+          <WeekChip key={week} week={week} minWidth={minWidth} {...props} />
         ))}
       </View>
     </ChipScroller>

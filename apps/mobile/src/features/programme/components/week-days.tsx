@@ -15,6 +15,7 @@ interface WeekDaysProps {
 export function WeekDays({ week, onOpen }: WeekDaysProps): ReactElement {
   const workouts = workoutsOfWeek(week);
   const percent = useTrainerState((state) => percentComplete(workouts, state.completions));
+  const canReset = useTrainerState((state) => Object.keys(state.completions).length > 0);
   return (
     <View className="gap-2 px-4">
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-4">
@@ -28,7 +29,9 @@ export function WeekDays({ week, onOpen }: WeekDaysProps): ReactElement {
       {workouts.map((workout) => (
         <DayCard key={workout.id} workout={workout} onOpen={onOpen} />
       ))}
-      <AppText variant="hint">Long-press a completed day or week to reset it.</AppText>
+      {canReset && (
+        <AppText variant="hint">Long-press a completed day or week to reset it.</AppText>
+      )}
     </View>
   );
 }

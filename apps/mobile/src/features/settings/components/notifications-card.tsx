@@ -1,10 +1,12 @@
 import { openSettings } from "expo-linking";
 import type { ReactElement } from "react";
+import { Platform } from "react-native";
 
 import { Button } from "@/src/components/button";
 import { Card } from "@/src/components/card";
 import type { Permission } from "@/src/store/state";
-import { useActions, useTrainerState } from "@/src/store/trainer-context";
+import { useTrainerState } from "@/src/store/trainer-context";
+import { useFailureToast } from "@/src/store/use-failure-toast";
 
 const STATUS: Record<Permission, string> = {
   granted: "Allowed. Cues reach you even if the app is closed.",
@@ -15,9 +17,14 @@ const STATUS: Record<Permission, string> = {
 
 export function NotificationsCard(): ReactElement {
   const permission = useTrainerState((state) => state.permission);
-  const { showToast } = useActions();
-  const open = (): void =>
-    void openSettings().catch(() => showToast("Couldn't open system settings"));
+  const showFailure = useFailureToast();
+  if (Platform.OS === "web") {
+    const hint =
+      "A browser cannot schedule them. Keep this tab open, and the screen on, to hear the cues.";
+    return <Card title="Notifications" hint={hint} />;
+  }
+
+  const open = (): void => void openSettings().catch(showFailure("open system settings"));
   return (
     <Card title="Notifications" hint={permission ? STATUS[permission] : "Checking…"}>
       <Button label="Open system settings" kind="tonal" onPress={open} />

@@ -35,7 +35,7 @@ export function Controls({ isPaused }: { isPaused: boolean }): ReactElement {
         icon={isPaused ? "play-arrow" : "pause"}
         onPress={isPaused ? resume : pause}
       />
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-x-2">
         <Button label="Reset" icon="replay" kind="text" onPress={askToReset} className="grow" />
         <Button label="End" icon="stop" kind="text" onPress={askToEnd} className="grow" />
       </View>

@@ -1,7 +1,7 @@
 import { formatDuration } from "@couch-10k/plan";
 import type { PlacedInterval } from "@couch-10k/timer";
-import type { ReactElement } from "react";
-import { useWindowDimensions } from "react-native";
+import { type ReactElement, useState } from "react";
+import { useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/src/components/app-text";
 import { useTrainerState } from "@/src/store/trainer-context";
@@ -10,23 +10,33 @@ const MARGINS = 40;
 /** In ems, for Inter's bold tabular figures. */
 const DIGIT_WIDTH = 0.66;
 const COLON_WIDTH = 0.3;
-const SHARE_OF_HEIGHT = 0.18;
+const LINE_HEIGHT = 1.2;
 
+/** As wide as the screen, or as tall as the room that the rest of the Timer leaves it. */
 export function Countdown({ interval }: { interval: PlacedInterval }): ReactElement {
   const secondsLeft = useTrainerState((state) => interval.endSec - state.elapsedSec);
-  const { width, height } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   // Sized for the interval's full length, so that it does not jump at 9:59.
   const ems = (formatDuration(interval.seconds).length - 1) * DIGIT_WIDTH + COLON_WIDTH;
-  const fontSize = Math.floor(Math.min((width - MARGINS) / ems, height * SHARE_OF_HEIGHT));
+  const maxHeight = Math.floor(((width - MARGINS) / ems) * LINE_HEIGHT);
+  const [room, setRoom] = useState(maxHeight);
+  const lineHeight = Math.min(room, maxHeight);
   return (
-    <AppText
-      role="timer"
-      variant="figure"
-      color="on-stage"
-      tabular
-      style={{ fontSize, lineHeight: fontSize * 1.2 }}
+    <View
+      onLayout={({ nativeEvent }) => setRoom(Math.round(nativeEvent.layout.height))}
+      className="min-h-14 grow self-stretch"
+      style={{ maxHeight }}
     >
-      {formatDuration(secondsLeft)}
-    </AppText>
+      <AppText
+        role="timer"
+        variant="figure"
+        color="on-stage"
+        tabular
+        className="absolute inset-x-0 text-center"
+        style={{ fontSize: Math.floor(lineHeight / LINE_HEIGHT), lineHeight }}
+      >
+        {formatDuration(secondsLeft)}
+      </AppText>
+    </View>
   );
 }

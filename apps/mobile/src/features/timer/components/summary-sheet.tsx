@@ -3,39 +3,49 @@ import {
   isProgrammeComplete,
   percentComplete,
   PLAN,
-  type PlanWorkout,
   workoutAt,
+  workoutById,
   workoutTitle,
 } from "@couch-10k/plan";
+import { spentMs } from "@couch-10k/timer";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { AppText } from "@/src/components/app-text";
 import { Button } from "@/src/components/button";
 import { Icon } from "@/src/components/icon";
-import { Panel } from "@/src/components/overlay";
+import { type Overlay, Panel } from "@/src/components/overlay";
 import { Stat } from "@/src/components/stat";
-import { EVENT_NOTE } from "@/src/features/programme/workout-words";
 import { useActions, useTrainerState } from "@/src/store/trainer-context";
 
-export const SUMMARY_TITLE = "Workout complete";
+const TITLE = "Workout complete";
 
-export function SummarySheet({ workout }: { workout: PlanWorkout }): ReactElement {
+function SummarySheet(): ReactElement | null {
   const { closeSummary } = useActions();
+  const session = useTrainerState((state) => state.session);
   const completions = useTrainerState((state) => state.completions);
   const progress = useTrainerState((state) => state.progress);
+  if (!session?.pausedAt) return null;
+
+  const workout = workoutById(session.workoutId);
+  const spentSec = Math.floor(spentMs(session, session.pausedAt) / 1000);
   return (
-    <Panel place="bottom">
-      <View className="gap-4 p-6">
-        <Icon name="check-circle" color="done" size={48} />
+    <Panel
+      place="bottom"
+      footer={<Button label="Done" size="large" onPress={closeSummary} className="m-6 mt-4" />}
+    >
+      <View className="gap-4 px-6 pt-6">
+        <Icon name={workout.isEvent ? "emoji-events" : "check-circle"} color="done" size={48} />
         <View className="gap-1">
           <AppText role="heading" variant="headline">
-            {SUMMARY_TITLE}
+            {TITLE}
           </AppText>
-          <AppText color="muted">{workoutTitle(workout)}</AppText>
+          <AppText color="muted">
+            {workout.isEvent ? "That was your 10K. Well done!" : workoutTitle(workout)}
+          </AppText>
         </View>
         <View className="flex-row flex-wrap gap-x-6">
-          <Stat label="Duration" value={formatDuration(completions[workout.id]?.elapsedSec ?? 0)} />
+          <Stat label="Duration" value={formatDuration(spentSec)} />
           <Stat label="Overall" value={`${percentComplete(PLAN, completions)}%`} />
         </View>
         <AppText variant="label">
@@ -43,9 +53,9 @@ export function SummarySheet({ workout }: { workout: PlanWorkout }): ReactElemen
             ? "Programme complete"
             : `Up next: ${workoutTitle(workoutAt(progress))}`}
         </AppText>
-        {workout.isEvent && <AppText variant="hint">{EVENT_NOTE}</AppText>}
-        <Button label="Done" size="large" onPress={closeSummary} />
       </View>
     </Panel>
   );
 }
+
+export const SUMMARY: Overlay = { name: TITLE, content: <SummarySheet /> };

@@ -1,4 +1,5 @@
 import { describeInterval, formatDuration, type PlanWorkout, totalSeconds } from "@couch-10k/plan";
+import type { PlacedInterval } from "@couch-10k/timer";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
@@ -20,21 +21,22 @@ function Totals({ totalSec }: { totalSec: number }): ReactElement {
 
 interface WorkoutProgressProps {
   workout: PlanWorkout;
-  currentIndex: number;
+  interval: PlacedInterval;
 }
 
-export function WorkoutProgress({ workout, currentIndex }: WorkoutProgressProps): ReactElement {
+export function WorkoutProgress({ workout, interval }: WorkoutProgressProps): ReactElement {
+  const currentIndex = interval.index;
   const { skip } = useActions();
   const next = workout.intervals[currentIndex + 1];
   const count = workout.intervals.length;
   return (
-    <View className="gap-2 px-4 py-3">
+    <View className="gap-1 px-4 py-2">
       <View accessible role="img" aria-label={`Segment ${currentIndex + 1} of ${count}`}>
-        <SegmentedBar workout={workout} height={32} currentIndex={currentIndex} />
+        <SegmentedBar workout={workout} height={28} currentIndex={currentIndex} />
       </View>
       <Totals totalSec={totalSeconds(workout)} />
       <View className="flex-row flex-wrap items-center gap-2">
-        <AppText variant="label" className="grow basis-[7rem]">
+        <AppText variant="label" className="grow basis-[6rem]">
           Next: {next ? describeInterval(workout, next) : "Finish"}
         </AppText>
         <Button label="Skip interval" icon="skip-next" kind="tonal" onPress={skip} />
