@@ -49,21 +49,41 @@ for (const colorScheme of ["light", "dark"]) {
   });
 }
 
-test("at 320 px with 200% text, no text is clipped and every control is reached", async ({
-  page,
-}) => {
-  await page.setViewportSize({ width: 320, height: 568 });
-  await page.addStyleTag({ content: "html { font-size: 200% }" });
-  await atEveryStop(page, async (stop) => {
-    const clipped = await page.evaluate(() =>
-      [...document.querySelectorAll("[dir=auto]")]
-        .filter((text) => !text.closest("[role=tablist]"))
-        .filter(
-          (text) =>
-            text.getBoundingClientRect().right > 320 || text.scrollWidth > text.clientWidth + 1,
-        )
-        .map((text) => text.textContent),
+/** The text that is clipped, runs off the screen, or has a word broken over two lines. */
+function findBrokenText() {
+  const broken = [];
+  for (const text of document.querySelectorAll("[dir=auto]")) {
+    if (text.closest("[role=tablist]")) continue;
+    const { left, right } = text.getBoundingClientRect();
+    const words = [...text.childNodes].flatMap((node) =>
+      [...(node.nodeValue ?? "").matchAll(/[\w:']+/g)].map(({ index, 0: word }) => {
+        const range = new Range();
+        range.setStart(node, index);
+        range.setEnd(node, index + word.length);
+        return range;
+      }),
     );
-    expect.soft(clipped, stop).toEqual([]);
+    const overflows = left < 0 || right > innerWidth || text.scrollWidth > text.clientWidth + 1;
+    if (overflows || words.some((word) => word.getClientRects().length > 1))
+      broken.push(text.textContent);
+  }
+  return broken;
+}
+
+for (const percent of [200, 357]) {
+  test(`at 320 px with ${percent}% text, no label breaks, and dialogs and the Timer keep their buttons in view`, async ({
+    page,
+  }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await page.addStyleTag({ content: `html { font-size: ${percent}% }` });
+    await atEveryStop(page, async (stop) => {
+      expect.soft(await page.evaluate(findBrokenText), stop).toEqual([]);
+      const pinned = page
+        .getByRole("dialog")
+        .getByRole("button")
+        .or(page.getByRole("button", { name: /^(Pause|Resume|Reset|End)$/ }));
+      for (const button of await pinned.all())
+        await expect.soft(button, stop).toBeInViewport({ ratio: 0.99 });
+    });
   });
-});
+}

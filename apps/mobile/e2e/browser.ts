@@ -16,10 +16,17 @@ export async function prepare(page: Page, stored: Record<string, unknown> = {}):
     window.heard = [];
     const play = HTMLMediaElement.prototype.play;
     HTMLMediaElement.prototype.play = function () {
-      window.heard.push({ what: /sounds\/(\w+)/.exec(this.src)?.[1] ?? this.src, at: Date.now() });
+      const what = /sounds\/(\w+)/.exec(this.src)?.[1] ?? this.src;
+      if (what !== "heartbeat") window.heard.push({ what, at: Date.now() });
       return play.call(this);
     };
-    speechSynthesis.speak = ({ text }) => window.heard.push({ what: text, at: Date.now() });
+    // A headless browser has no voices.
+    speechSynthesis.speak = (utterance) => {
+      window.heard.push({ what: utterance.text, at: Date.now() });
+      queueMicrotask(() =>
+        ["start", "end"].forEach((type) => utterance.dispatchEvent(new Event(type))),
+      );
+    };
   }, stored);
 }
 
@@ -33,13 +40,27 @@ export const control = (
   role: Parameters<Page["getByRole"]>[0] = "button",
 ): Locator => page.getByRole(role, { name, exact: true }).last();
 
+/** By the keyboard, which no new screen holds up, even on a clock that stands still. */
+export const press = (...target: Parameters<typeof control>): Promise<void> =>
+  control(...target).press("Enter");
+
 export async function startNextWorkout(page: Page): Promise<void> {
-  await control(page, /^Continue/).click();
-  await control(page, "Start").click();
+  await press(page, /^Continue/);
+  await press(page, "Start");
   await page.getByRole("timer").waitFor();
 }
 
 export async function openSettings(page: Page): Promise<void> {
-  await control(page, "More options").click();
-  await control(page, "Settings", "menuitem").click();
+  await press(page, "More options");
+  await press(page, "Settings", "menuitem");
 }
+
+/** W1D1, running, with a boundary or any other of its seconds due at this time. */
+export const sessionReaching = (second: number, at: number): object => ({
+  workoutId: "w01d1",
+  state: "running",
+  startedAt: at - second * 1000,
+  accumulatedPausedMs: 0,
+  pausedAt: null,
+  scheduledNotificationIds: [],
+});

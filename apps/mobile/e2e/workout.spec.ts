@@ -1,10 +1,19 @@
 import { expect, test } from "@playwright/test";
 
 import { completionsOf } from "../test/fixtures/completions";
-import { control, heard, openSettings, prepare, startNextWorkout } from "./browser";
+import {
+  control,
+  heard,
+  openSettings,
+  prepare,
+  press,
+  sessionReaching,
+  startNextWorkout,
+} from "./browser";
 
 const MINUTE = 60_000;
 const HOLD = { delay: 800 };
+const WARM_UP = ["walk", "Start walking", "Warm-up, 5 minutes"];
 const WEEK_ONE = { completions: completionsOf("w01d1", "w01d2", "w01d3") };
 
 /** Opens the app on a clock that moves only when the test moves it. */
@@ -15,6 +24,15 @@ async function openFrozen(page, stored = {}) {
   await control(page, /^Continue/).waitFor();
   await page.clock.pauseAt("2027-01-06T07:00:00Z");
 }
+
+const setHidden = (page, isHidden) =>
+  page.evaluate(
+    (value) => {
+      Object.defineProperty(document, "visibilityState", { value, configurable: true });
+      document.dispatchEvent(new Event("visibilitychange"));
+    },
+    isHidden ? "hidden" : "visible",
+  );
 
 async function open(page, stored = {}) {
   await prepare(page, stored);
@@ -27,14 +45,20 @@ test("checks 1, 2, 3, 6 and 12: a whole W1D1 runs to its checkmark, 2% and W1D2"
   await openFrozen(page);
   await expect(page.getByRole("progressbar")).toHaveText("0%");
   await expect(page.getByRole("tab", { selected: true })).toHaveText("W1");
-  await control(page, "Continue: Week 1 · Day 1").click();
+  await press(page, "Continue: Week 1 · Day 1");
   await expect(page.getByRole("listitem")).toHaveCount(18);
   await expect(page.getByText("Total 30:00")).toBeVisible();
-  await control(page, "Start").click();
+  await press(page, "Start");
   await expect(page.getByText(/^Background cues are off/)).toBeVisible();
 
   await page.clock.runFor(5 * MINUTE + 1000);
-  expect(await heard(page)).toEqual(["walk", "Start walking", "run", "Start running"]);
+  expect(await heard(page)).toEqual([
+    ...WARM_UP,
+    "Get ready to run",
+    "run",
+    "Start running",
+    "Run 1 of 8, 1 minute",
+  ]);
   await expect(page.getByRole("timer")).toHaveText("0:59");
   await expect(page.getByRole("img", { name: "Segment 2 of 18" })).toBeVisible();
 
@@ -46,22 +70,21 @@ test("checks 1, 2, 3, 6 and 12: a whole W1D1 runs to its checkmark, 2% and W1D2"
     "finish",
   ]);
   await expect(control(page, "Workout complete", "dialog")).toBeVisible();
-  await control(page, "Done").click();
+  await press(page, "Done");
   await expect(control(page, /^Day 1.*complete$/)).toBeVisible();
   await expect(page.getByRole("progressbar")).toHaveText("2%");
   await expect(control(page, "Continue: Week 1 · Day 2")).toBeVisible();
 });
 
-test("check 4: three minutes with no timer firing show the right time and replay no cue", async ({
-  page,
-}) => {
+test("check 4: three minutes asleep show the right time and replay no cue", async ({ page }) => {
   await openFrozen(page);
   await startNextWorkout(page);
   await page.clock.runFor(4 * MINUTE);
+  await setHidden(page, true);
   await page.clock.fastForward(3 * MINUTE);
-  await page.setViewportSize({ width: 320, height: 568 });
+  await setHidden(page, false);
   await expect(page.getByText("Elapsed 7:00")).toBeVisible();
-  expect(await heard(page)).toEqual(["walk", "Start walking"]);
+  expect(await heard(page)).toEqual(WARM_UP);
 });
 
 test("checks 5 and 11: a pause holds the time, and with the voice off only tones play", async ({
@@ -70,9 +93,9 @@ test("checks 5 and 11: a pause holds the time, and with the voice off only tones
   await openFrozen(page, { settings: { voiceOn: false, soundOn: true } });
   await startNextWorkout(page);
   await page.clock.runFor(4.5 * MINUTE);
-  await control(page, "Pause").click();
+  await press(page, "Pause");
   await page.clock.runFor(MINUTE);
-  await control(page, "Resume").click();
+  await press(page, "Resume");
   await expect(page.getByText("Remaining 25:30")).toBeVisible();
   await page.clock.runFor(MINUTE);
   expect(await heard(page)).toEqual(["walk", "walk", "run"]);
@@ -147,4 +170,38 @@ test("check 10: Reset all needs RESET typed, and keeps the voice setting", async
 test("the current week is scrolled into view", async ({ page }) => {
   await open(page, { progress: { currentWeek: 10, currentDay: 1 } });
   await expect(control(page, "Week 10, current", "tab")).toBeInViewport({ ratio: 1 });
+});
+
+test("with the page hidden and every JS timer dead, the loop brings a boundary's tone and words", async ({
+  page,
+}) => {
+  await page.addInitScript(() => {
+    window.areTimersDead = false;
+    for (const name of ["setTimeout", "setInterval", "requestAnimationFrame"]) {
+      const start = window[name];
+      window[name] = (run, ...rest) =>
+        start((...args) => window.areTimersDead || run(...args), ...rest);
+    }
+  });
+  const pausedAt = Date.now();
+  await open(page, { session: { ...sessionReaching(294, pausedAt), state: "paused", pausedAt } });
+  await control(page, "Resume").click();
+  await expect.poll(() => heard(page)).toHaveLength(3);
+  await setHidden(page, true);
+  await page.evaluate(() => (window.areTimersDead = true));
+  expect(await heard(page)).toHaveLength(3);
+  await expect
+    .poll(async () => (await heard(page)).slice(3))
+    .toEqual(["run", "Start running", "Run 1 of 8, 1 minute"]);
+});
+
+test("the banner leads to a true sentence, with no dead button, and the interval is a live region", async ({
+  page,
+}) => {
+  await open(page);
+  await startNextWorkout(page);
+  await expect(control(page, "Warm-up walk", "heading")).toHaveAttribute("aria-live", "assertive");
+  await control(page, /^Background cues are off/).click();
+  await expect(page.getByText(/^A browser cannot schedule them/)).toBeVisible();
+  await expect(control(page, "Open system settings")).toHaveCount(0);
 });

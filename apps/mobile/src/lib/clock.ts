@@ -7,6 +7,7 @@ export interface Clock {
   monotonic(): number;
   /** Returns a function that calls the timer off. */
   after(ms: number, callback: () => void): () => void;
+  wait(ms: number): Promise<void>;
   /** Fires the timers that the system has held back, so that any event can drive them. */
   runOverdue(): void;
 }
@@ -37,5 +38,11 @@ export function createClock(): Clock {
     return callOff;
   }
 
-  return { now: () => Date.now(), monotonic: () => performance.now(), after, runOverdue };
+  return {
+    now: () => Date.now(),
+    monotonic: () => performance.now(),
+    after,
+    wait: (ms) => new Promise((resolve) => after(ms, resolve)),
+    runOverdue,
+  };
 }

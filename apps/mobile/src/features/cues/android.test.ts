@@ -195,6 +195,18 @@ test.each([0, 300, 900])("End, and Start %i ms later, leave a working service", 
   expect([tonesHeard().at(-1), phone.service.openTasks]).toEqual(["360 run app", 1]);
 });
 
+test("End before the service is up, and Start again, leave a working service and no task", async () => {
+  phone.system.isSilenced = true;
+  const { actions } = await launchAndStart("w01d1");
+  actions.discard();
+  await phone.pass(100);
+  actions.start("w01d1");
+  await phone.pass(3 * SECOND);
+  phone.lock();
+  await phone.pass(5 * MINUTE);
+  expect([tonesHeard(), phone.service.openTasks]).toEqual([["300 run app"], 1]);
+});
+
 test.each([
   ["discard", MINUTE],
   ["discard", 100],

@@ -23,57 +23,57 @@ interface ServiceListener extends Pick<KeepAliveListener, "onCardPress"> {
 }
 
 /** Android's foreground service, which is also the card on the lock screen. */
-export function createService(edge: Edge, listener: ServiceListener): Service {
+export function createService(
+  { clock, attempt, insist }: Edge,
+  listener: ServiceListener,
+): Service {
   let card: LockScreenCard | null = null;
   let shown: LockScreenCard | null = null;
-  /** Set while the service's task runs, which is the only proof that the service has started. */
-  let endTask: (() => void) | null = null;
+  /** Ending any of them ends whichever service is running, so only a stop may. */
+  const taskEnders: (() => void)[] = [];
+  /** The start of its task is the only proof that the service is running. */
+  let isRunning = false;
   let isStartDue = false;
   let mayNeedStopping = false;
   let isBusy = false;
 
-  /** Each of these answers whether the next call may follow at once. */
-  async function display(next: LockScreenCard): Promise<boolean> {
+  async function display(next: LockScreenCard): Promise<void> {
     isStartDue = false;
     mayNeedStopping = true;
     const call = async (): Promise<void> => {
       // A service whose channel is missing crashes the app.
-      if (!endTask) await notifee.createChannel(cardChannel());
+      if (!isRunning) await notifee.createChannel(cardChannel());
       await notifee.displayNotification(cardNotification(next));
     };
-    const { worked } = await edge.attempt("show the workout's card", call, { onLate: showAgain });
+    const { worked } = await attempt("show the workout's card", call, { onLate: showAgain });
     shown = worked ? next : null;
-    return worked;
+    if (!worked) await clock.wait(SETTLE_MS);
   }
 
-  async function stop(): Promise<boolean> {
-    endTask?.();
-    endTask = null;
-    const { worked } = await edge.attempt(
-      "stop the service",
-      () => notifee.stopForegroundService(),
-      {
-        // If it has ended a later service, that one's task must not be ended under a third.
-        onLate: () => (endTask = null),
-      },
-    );
-    mayNeedStopping = !worked || endTask !== null;
+  async function stop(): Promise<void> {
+    isRunning = false;
+    taskEnders.splice(0).forEach((end) => end());
+    const { worked } = await attempt("stop the service", () => notifee.stopForegroundService(), {
+      // It may have ended a later service.
+      onLate: () => (isRunning = false),
+    });
+    mayNeedStopping = !worked;
     listener.onStartOrStop();
-    return false;
+    await clock.wait(SETTLE_MS);
+    // A task that began meanwhile belongs to the service that was stopped.
+    if (taskEnders.length > 0) await stop();
   }
 
-  function nextCall(): Promise<boolean> | null {
+  function nextCall(): Promise<void> | null {
     if (!card) return mayNeedStopping ? stop() : null;
-    const isDue = endTask ? !isEqual(card, shown) : isStartDue && isInForeground();
+    const isDue = isRunning ? !isEqual(card, shown) : isStartDue && isInForeground();
     return isDue ? display(card) : null;
   }
 
   async function reconcile(): Promise<void> {
     if (isBusy) return;
     isBusy = true;
-    for (let call = nextCall(); call; call = nextCall()) {
-      if (!(await call)) await new Promise<void>((resolve) => edge.clock.after(SETTLE_MS, resolve));
-    }
+    for (let call = nextCall(); call; call = nextCall()) await call;
     isBusy = false;
   }
 
@@ -83,8 +83,9 @@ export function createService(edge: Edge, listener: ServiceListener): Service {
   }
 
   const runTask = (): Promise<void> =>
-    new Promise((resolve) => {
-      endTask = resolve;
+    new Promise((end) => {
+      taskEnders.push(end);
+      isRunning = true;
       mayNeedStopping = true;
       listener.onStartOrStop();
       void reconcile();
@@ -98,7 +99,7 @@ export function createService(edge: Edge, listener: ServiceListener): Service {
     }
   }
 
-  void edge.insist("listen to the workout's card", () => {
+  void insist("listen to the workout's card", () => {
     notifee.registerForegroundService(runTask);
     notifee.onBackgroundEvent(onEvent);
     notifee.onForegroundEvent(onEvent);
@@ -114,6 +115,6 @@ export function createService(edge: Edge, listener: ServiceListener): Service {
       if (!next?.endsAt) isStartDue = false;
       void reconcile();
     },
-    isRunning: () => endTask !== null,
+    isRunning: () => isRunning,
   };
 }

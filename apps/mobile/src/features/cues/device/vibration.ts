@@ -33,12 +33,11 @@ export interface Vibrator {
 
 export function createVibrator({ clock, attempt }: Edge): Vibrator {
   let stopCount = 0;
-  const wait = (ms: number): Promise<void> => new Promise((resolve) => clock.after(ms, resolve));
 
   async function pulse(kind: VibrationKind): Promise<boolean> {
     const countAtStart = stopCount;
     const pulses = PULSES[kind].map(async (ms) => {
-      if (ms > 0) await wait(ms);
+      if (ms > 0) await clock.wait(ms);
       if (stopCount !== countAtStart) return true;
       return (await attempt("give a haptic", () => impactAsync(ImpactFeedbackStyle.Heavy))).worked;
     });
@@ -49,7 +48,7 @@ export function createVibrator({ clock, attempt }: Edge): Vibrator {
     const pattern = VIBRATION_PATTERNS[kind];
     const { worked } = await attempt("vibrate", () => Vibration.vibrate(pattern));
     // Android cuts it short if the service ends first.
-    if (worked) await wait(pattern.reduce((sum, ms) => sum + ms));
+    if (worked) await clock.wait(pattern.reduce((sum, ms) => sum + ms));
     return worked;
   }
 

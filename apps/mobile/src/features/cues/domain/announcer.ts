@@ -94,7 +94,7 @@ export function createAnnouncer(
     let tone = soundOn || (voiceOn && isVoiceFailing) ? playTone(signal, occasion, turn) : null;
 
     if (voiceOn) {
-      if (tone) await new Promise<void>((resolve) => clock.after(WORDS_AFTER_TONE_MS, resolve));
+      if (tone) await clock.wait(WORDS_AFTER_TONE_MS);
       if (await say(phrases, dueAt, turn)) return void (await tone);
       tone ??= playTone(signal, occasion, turn);
     }

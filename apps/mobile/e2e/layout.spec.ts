@@ -1,0 +1,106 @@
+import { expect, test } from "@playwright/test";
+
+import { ALL_IDS, completionsOf } from "../test/fixtures/completions";
+import { control, prepare, press, sessionReaching } from "./browser";
+
+/** Wholly on the screen, with nothing drawn over its middle or its corners. */
+async function expectInFullView(target) {
+  await expect(target).toBeInViewport({ ratio: 0.99 });
+  const isOnTop = (element) => {
+    const { x, y, width, height } = element.getBoundingClientRect();
+    return [0.2, 0.5, 0.8].every((share) =>
+      element.contains(document.elementFromPoint(x + width * share, y + height * share)),
+    );
+  };
+  await expect.poll(() => target.evaluate(isOnTop), `${target} is covered`).toBe(true);
+}
+
+const timerParts = (page) => [
+  page.getByRole("heading").last(),
+  page.getByRole("timer"),
+  page.getByRole("img", { name: /^Segment/ }),
+  ...[/^Elapsed/, /^Remaining/, /^Next:/].map((text) => page.getByText(text)),
+  ...[/^Background cues/, "Skip interval", "Pause", "Reset", "End"].map((name) =>
+    control(page, name),
+  ),
+];
+
+for (const [width, height] of [
+  [320, 568],
+  [360, 592],
+]) {
+  // The second has the longest "Next", and the third the longest name.
+  for (const second of [10, 1420, 1510]) {
+    test(`at ${width}×${height}, all of the Timer is in view at ${second} s, with the banner`, async ({
+      page,
+    }) => {
+      await page.setViewportSize({ width, height });
+      await prepare(page, { session: sessionReaching(second, Date.now()) });
+      await page.goto("/");
+      for (const part of timerParts(page)) await expectInFullView(part);
+    });
+  }
+
+  test(`at ${width}×${height}, a toast and Undo hide nothing`, async ({ page }) => {
+    await page.setViewportSize({ width, height });
+    await page.clock.install();
+    await prepare(page, { session: sessionReaching(310, Date.now()) });
+    await page.goto("/");
+    await page.getByRole("timer").waitFor();
+    await page.clock.pauseAt(Date.now() + 10_000);
+    await page.evaluate(() => {
+      Storage.prototype.setItem = () => {
+        throw new Error("The disk is full");
+      };
+    });
+    await press(page, "Skip interval");
+    await page.getByRole("alert").waitFor();
+    await page.clock.runFor(100);
+    for (const part of [...timerParts(page), control(page, "Undo"), page.getByRole("alert")]) {
+      await expectInFullView(part);
+    }
+  });
+}
+
+for (const width of [320, 360, 390, 430]) {
+  test(`at ${width} px, the edge cuts a week chip, which shows that they scroll`, async ({
+    page,
+  }) => {
+    await page.setViewportSize({ width, height: 844 });
+    await page.goto("/");
+    await control(page, /^Continue/).waitFor();
+    const boxes = await Promise.all(
+      (await page.getByRole("tab").all()).map((tab) => tab.boundingBox()),
+    );
+    const shares = boxes.map(({ x, width: chipWidth }) => (width - x) / chipWidth);
+    expect(shares.filter((share) => share > 0.3 && share < 0.7)).toHaveLength(1);
+  });
+}
+
+test("with 35 of 36 done, the ring has a gap", async ({ page }) => {
+  await prepare(page, { completions: completionsOf(...ALL_IDS.slice(0, 35)) });
+  await page.goto("/");
+  const openDegrees = await page
+    .getByRole("progressbar")
+    .locator("circle")
+    .last()
+    .evaluate((arc) => {
+      const step = arc.getTotalLength() / 360;
+      const degrees = Array.from({ length: 360 }, (_, at) =>
+        arc.getPointAtLength((at + 0.5) * step),
+      );
+      return degrees.filter((point) => !arc.isPointInStroke(point)).length;
+    });
+  expect(openDegrees).toBeGreaterThanOrEqual(9);
+  expect(openDegrees).toBeLessThanOrEqual(12);
+});
+
+test("with W12 selected, a reset of W1 by its chip shows W1", async ({ page }) => {
+  await prepare(page, { completions: completionsOf(...ALL_IDS.slice(0, 33)) });
+  await page.goto("/");
+  await expect(control(page, "Week 12, current", "tab")).toBeInViewport({ ratio: 1 });
+  await control(page, "Week 1, complete", "tab").click({ delay: 800 });
+  await control(page, "Reset").click();
+  await expect(control(page, "Week 1", "heading")).toBeVisible();
+  await expect(control(page, "Week 1, current", "tab")).toBeInViewport({ ratio: 1 });
+});
