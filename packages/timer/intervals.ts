@@ -10,15 +10,25 @@ export interface PlacedInterval extends Interval {
   readonly endSec: number;
 }
 
-export function placeIntervals(workout: PlanWorkout): PlacedInterval[] {
+function place({ intervals }: PlanWorkout): PlacedInterval[] {
   let endSec = 0;
-  return workout.intervals.map((interval, index, all) => {
+  return intervals.map((interval, index) => {
     const isAlike = ({ kind }: Interval): boolean => kind === interval.kind;
-    const ordinal = all.slice(0, index + 1).filter(isAlike).length;
+    const ordinal = intervals.slice(0, index + 1).filter(isAlike).length;
+    const outOf = intervals.filter(isAlike).length;
     const startSec = endSec;
     endSec += interval.seconds;
-    return { ...interval, index, ordinal, outOf: all.filter(isAlike).length, startSec, endSec };
+    return { ...interval, index, ordinal, outOf, startSec, endSec };
   });
+}
+
+/** Asked for at every tick, so each workout is placed once. */
+const PLACED = new WeakMap<PlanWorkout, readonly PlacedInterval[]>();
+
+export function placeIntervals(workout: PlanWorkout): readonly PlacedInterval[] {
+  const placed = PLACED.get(workout) ?? place(workout);
+  PLACED.set(workout, placed);
+  return placed;
 }
 
 /** The first interval that ends after `elapsedSec`; at the very end, the last one. */

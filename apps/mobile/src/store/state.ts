@@ -1,5 +1,5 @@
 import type { Completions, Progress } from "@couch-10k/plan";
-import type { ActiveSession } from "@couch-10k/timer";
+import { type ActiveSession, isLive } from "@couch-10k/timer";
 
 export interface Settings {
   readonly voiceOn: boolean;
@@ -45,6 +45,9 @@ export interface TrainerState extends Saved, CueHealth {
   /** The first is on show, and the rest wait their turn. */
   readonly toasts: readonly string[];
 }
+
+export const liveWorkoutId = ({ session }: Saved): string | null =>
+  isLive(session) ? session.workoutId : null;
 
 export const hasReturned = (next: TrainerState, previous: TrainerState): boolean =>
   next.isForeground && !previous.isForeground;

@@ -121,7 +121,7 @@ export function startCueEngine(store: TrainerStore, devices: CueDevices): void {
 
   function follow(move: Move): void {
     const { kind } = move;
-    const cues = cuesOfMove(move, stretch);
+    const before = stretch;
     session = move.session;
     if (kind !== "timeUp") stretch = stretchOf(session);
     if (kind !== "timeUp" && kind !== "clock") {
@@ -132,7 +132,7 @@ export function startCueEngine(store: TrainerStore, devices: CueDevices): void {
     if (kind === "start") actions.reportCueHealth({ soundFailed: false });
     if (kind === "pause") announcer.confirmPause(state.getState().settings);
     else if (kind === "stop") announcer.hush();
-    else announcer.announce(cues, occasion());
+    else announcer.announce(cuesOfMove(move, before, stretch), occasion());
     update();
   }
 

@@ -53,5 +53,5 @@ test.each([
   ["clock", running, stretch, ""],
   ["stop", null, stretch, ""],
 ])("a %s move, case %#", (kind, session, before, expected) => {
-  expect(said(cuesOfMove({ kind, at: 0, session }, before))).toBe(expected);
+  expect(said(cuesOfMove({ kind, at: 0, session }, before, stretchOf(session)))).toBe(expected);
 });

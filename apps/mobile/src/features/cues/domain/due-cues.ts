@@ -2,7 +2,7 @@ import { type Cue, elapsedMs, finishCue, intervalCue, isBoundary } from "@couch-
 
 import type { Move, MoveKind } from "@/src/store/events";
 
-import { type Stretch, stretchOf } from "./stretch";
+import type { Stretch } from "./stretch";
 
 /** Words later than this would mislead. */
 export const STALE_AFTER_MS = 3000;
@@ -41,9 +41,12 @@ export function dueCues(stretch: Stretch, look: Look): Cue[] {
 const CUED_MOVES: readonly MoveKind[] = ["start", "resume", "skip", "undo"];
 
 /** The interval that a move leads into, and any remark that it lands on. None while paused. */
-export function cuesOfMove({ kind, at, session }: Move, before: Stretch | null): Cue[] {
+export function cuesOfMove(
+  { kind, at, session }: Move,
+  before: Stretch | null,
+  stretch: Stretch | null,
+): Cue[] {
   if (!session || !CUED_MOVES.includes(kind)) return [];
-  const stretch = stretchOf(session);
   if (!stretch) return before ? [finishCue(before.workout)] : [];
   const atMs = elapsedMs(session, at);
   const remarks = stretch.cues.filter((cue) => !isBoundary(cue) && cue.atMs === atMs);

@@ -33,12 +33,10 @@ export function IntervalList({ workout }: { workout: PlanWorkout }): ReactElemen
               className="w-1.5 self-stretch rounded-full"
               style={{ backgroundColor: colors[paceOf(interval)] }}
             />
-            <View className="flex-1">
-              <AppText variant={interval.kind === "run" ? "label" : "body"}>
-                {intervalName(workout, interval)}
-              </AppText>
-              {target !== "" && <AppText variant="hint">{target}</AppText>}
-            </View>
+            <AppText variant={interval.kind === "run" ? "label" : "body"} className="flex-1">
+              {intervalName(workout, interval)}
+              {target !== "" && <AppText variant="hint">{`\n${target}`}</AppText>}
+            </AppText>
             <AppText variant="label" tabular>
               {formatDuration(interval.seconds)}
             </AppText>

@@ -1,5 +1,5 @@
 import { formatDuration, type PlanWorkout, workoutById, workoutTitle } from "@couch-10k/plan";
-import { countedName, isLive } from "@couch-10k/timer";
+import { countedName } from "@couch-10k/timer";
 import { useIsFocused } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { View } from "react-native";
@@ -7,6 +7,7 @@ import { View } from "react-native";
 import { AppText } from "@/src/components/app-text";
 import { Icon } from "@/src/components/icon";
 import { Touchable } from "@/src/components/touchable";
+import { liveWorkoutId } from "@/src/store/state";
 import { useActions, useTrainerState } from "@/src/store/trainer-context";
 import { useCurrentInterval } from "@/src/store/use-current-interval";
 
@@ -46,6 +47,6 @@ function LiveCard({ workout }: { workout: PlanWorkout }): ReactElement {
 }
 
 export function LiveWorkoutCard(): ReactElement | null {
-  const liveId = useTrainerState(({ session }) => (isLive(session) ? session.workoutId : null));
+  const liveId = useTrainerState(liveWorkoutId);
   return liveId ? <LiveCard workout={workoutById(liveId)} /> : null;
 }

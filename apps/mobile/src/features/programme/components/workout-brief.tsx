@@ -15,29 +15,31 @@ import { AppText } from "@/src/components/app-text";
 import { Icon } from "@/src/components/icon";
 import { SegmentedBar } from "@/src/components/segmented-bar";
 import { Stat } from "@/src/components/stat";
+import { liveWorkoutId } from "@/src/store/state";
 import { useTrainerState } from "@/src/store/trainer-context";
 
-interface WorkoutBriefProps {
-  workout: PlanWorkout;
-  isUnderWay: boolean;
+function Status({ workout }: { workout: PlanWorkout }): ReactElement | null {
+  const isUnderWay = useTrainerState((state) => liveWorkoutId(state) === workout.id);
+  const completion = useTrainerState((state) => state.completions[workout.id]);
+  const status = isUnderWay ? "Under way" : completion && describeCompletion(completion);
+  if (!status) return null;
+  return (
+    <View className="flex-row items-center gap-1">
+      <Icon name={isUnderWay ? "timer" : "check-circle"} color="done" size={20} />
+      <AppText variant="label" color="done">
+        {status}
+      </AppText>
+    </View>
+  );
 }
 
 /** What a beginner needs to know before Start. */
-export function WorkoutBrief({ workout, isUnderWay }: WorkoutBriefProps): ReactElement {
-  const completion = useTrainerState((state) => state.completions[workout.id]);
-  const status = isUnderWay ? "Under way" : completion && describeCompletion(completion);
+export function WorkoutBrief({ workout }: { workout: PlanWorkout }): ReactElement {
   const note = noteOn(workout);
   return (
     <>
       <View className="gap-1">
-        {status && (
-          <View className="flex-row items-center gap-1">
-            <Icon name={isUnderWay ? "timer" : "check-circle"} color="done" size={20} />
-            <AppText variant="label" color="done">
-              {status}
-            </AppText>
-          </View>
-        )}
+        <Status workout={workout} />
         <AppText variant="title">{describeMainBlock(workout)}</AppText>
         <AppText variant="hint">{PACE_ADVICE}</AppText>
       </View>
