@@ -8,6 +8,7 @@ import { useStore } from "zustand";
 
 import { causeOf, logFailure } from "@/src/lib/log";
 import { type Trainer, TrainerContext } from "@/src/store/trainer-context";
+import { ColorsProvider } from "@/src/theme/colors";
 
 import { FailureScreen } from "./failure-screen";
 import { Navigator } from "./navigator";
@@ -38,23 +39,25 @@ export function Root({ trainer }: { trainer: Trainer }): ReactElement | null {
       <SafeAreaProvider>
         <TrainerContext value={trainer}>
           <StatusBar style="auto" />
-          <ErrorBoundary
-            FallbackComponent={CrashScreen}
-            onError={(error, { componentStack }) =>
-              logFailure("show a screen", causeOf(error) + componentStack)
-            }
-          >
-            {loading.status === "failed" ? (
-              <FailureScreen
-                title="Couldn't read your progress"
-                hint="Nothing has been changed or deleted."
-                cause={loading.cause}
-                onRetry={() => void trainer.load()}
-              />
-            ) : (
-              <Navigator />
-            )}
-          </ErrorBoundary>
+          <ColorsProvider>
+            <ErrorBoundary
+              FallbackComponent={CrashScreen}
+              onError={(error, { componentStack }) =>
+                logFailure("show a screen", causeOf(error) + componentStack)
+              }
+            >
+              {loading.status === "failed" ? (
+                <FailureScreen
+                  title="Couldn't read your progress"
+                  hint="Nothing has been changed or deleted."
+                  cause={loading.cause}
+                  onRetry={() => void trainer.load()}
+                />
+              ) : (
+                <Navigator />
+              )}
+            </ErrorBoundary>
+          </ColorsProvider>
         </TrainerContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>
