@@ -43,15 +43,16 @@ export function OverlayHost({ screenKey, children }: OverlayHostProps): ReactEle
   );
 
   const shown = isFinished ? SUMMARY : opened.overlay;
+  const isScreenCovered = shown !== null && !shown.isMenu;
   const shield = <TouchShield key={`${screenKey}/${shown?.name}`} />;
   return (
     <OverlayContext value={show}>
       <View className="flex-1">
-        <ToastContext value={shown ? undefined : toast}>{children}</ToastContext>
+        <ToastContext value={isScreenCovered ? undefined : toast}>{children}</ToastContext>
         {shield}
         {shown && (
           <OverlayWindow name={shown.name} onClose={isFinished ? closeSummary : () => show(null)}>
-            <ToastContext value={toast}>{shown.content}</ToastContext>
+            <ToastContext value={isScreenCovered ? toast : undefined}>{shown.content}</ToastContext>
             {shield}
           </OverlayWindow>
         )}

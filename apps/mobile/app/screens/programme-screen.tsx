@@ -30,6 +30,7 @@ export function ProgrammeScreen({ navigation, route }: ScreenProps<"Programme">)
   const openMenu = (): void =>
     show({
       name: "More options",
+      isMenu: true,
       content: <Menu label="Settings" onPress={() => navigation.navigate("Settings")} />,
     });
 

@@ -8,6 +8,8 @@ import { Toast, ToastContext } from "./toast";
 export interface Overlay {
   readonly name: string;
   readonly content: ReactElement;
+  /** A menu leaves the screen in view, so a toast stays there. */
+  readonly isMenu?: boolean;
 }
 
 /** Shows an overlay in place of any other; null closes it. */

@@ -86,6 +86,12 @@ describe("a boundary in the pocket vibrates", () => {
     expect([run === runAgain, run === walk]).toEqual([true, false]);
   });
 
+  test("to its end at the finish, before the service is let go", async () => {
+    phone.storage.seed({ settings: { voiceOn: false, soundOn: true } });
+    await runLockedUntil(30 * MINUTE + 1400);
+    expect(phone.service.card.title).toBe("Workout complete");
+  });
+
   test("on Silent with sound and voice off, at all 18", async () => {
     phone.system.isSilenced = true;
     phone.storage.seed(NO_CUES);
@@ -179,6 +185,13 @@ describe("without the service, the workout starts and the notifications cue", ()
     expect(tonesHeard().at(-1)).toBe("450 run app");
     expect(state.getState()).toMatchObject({ elapsedSec: 451, isReadyForPocket: false });
   });
+});
+
+test("both libraries can be imported where they have no native module, as in Expo Go", () => {
+  const { default: timer } = jest.requireActual("react-native-background-timer");
+  const { default: notifee } = jest.requireActual("react-native-notify-kit");
+  expect(() => timer.start()).toThrow();
+  expect(() => notifee.stopForegroundService()).toThrow();
 });
 
 test.each([0, 300, 900])("End, and Start %i ms later, leave a working service", async (ms) => {

@@ -80,27 +80,33 @@ export function createAnnouncer(
     return hasPlayed;
   }
 
+  /** The tone and the words. False if neither got through, or neither is switched on. */
+  async function sound(
+    signal: Signal,
+    phrases: readonly string[],
+    occasion: Occasion,
+    turn: Turn,
+  ): Promise<boolean> {
+    const { soundOn, voiceOn } = occasion;
+    const dueAt = clock.now();
+    // A voice that failed last time is not waited for again.
+    const tone = soundOn || (voiceOn && isVoiceFailing) ? playTone(signal, occasion, turn) : null;
+    if (!voiceOn) return tone ?? false;
+    if (tone) await clock.wait(WORDS_AFTER_TONE_MS);
+    return (await say(phrases, dueAt, turn)) || (tone ?? playTone(signal, occasion, turn));
+  }
+
   async function signalChange(
     signal: Signal,
     phrases: readonly string[],
     occasion: Occasion,
     turn: Turn,
   ): Promise<void> {
-    const { soundOn, voiceOn, isForeground } = occasion;
-    const dueAt = clock.now();
     // In the pocket the media volume may be zero, so there a boundary vibrates as well.
-    const vibration = !isForeground ? outputs.vibrate(signal) : null;
-    // A voice that failed last time is not waited for again.
-    let tone = soundOn || (voiceOn && isVoiceFailing) ? playTone(signal, occasion, turn) : null;
-
-    if (voiceOn) {
-      if (tone) await clock.wait(WORDS_AFTER_TONE_MS);
-      if (await say(phrases, dueAt, turn)) return void (await tone);
-      tone ??= playTone(signal, occasion, turn);
-    }
-    if (await tone) return;
-    const wasFelt = await (vibration ?? outputs.vibrate(signal));
-    if (!wasFelt && !turn.isOver) occasion.onRefused?.();
+    const vibration = occasion.isForeground ? null : outputs.vibrate(signal);
+    const wasHeard = await sound(signal, phrases, occasion, turn);
+    const wasFelt = await (vibration ?? (!wasHeard && outputs.vibrate(signal)));
+    if (!wasHeard && !wasFelt && !turn.isOver) occasion.onRefused?.();
   }
 
   return {
