@@ -24,6 +24,8 @@ export function createKeepAlive(audio: Audio, { onBeat }: KeepAliveListener): Ke
   let wasStarted = false;
 
   async function renew(): Promise<void> {
+    // No failure: a launch in mid-run gets here first, and the next try is a second away.
+    if (!audio.maySound()) return;
     const found = await attempt("play the loop", () => {
       if (clip.player().currentStatus.playing) return true;
       clip.play({ afresh: wasStarted, loop: true });

@@ -13,7 +13,7 @@ import { View } from "react-native";
 import { AppText } from "@/src/components/app-text";
 import { useColors } from "@/src/theme/colors";
 
-const ROWS_IN_VIEW = 10;
+const ROWS_IN_VIEW = 11;
 
 export function IntervalList({ workout }: { workout: PlanWorkout }): ReactElement {
   const colors = useColors();
