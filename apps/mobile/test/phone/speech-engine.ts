@@ -5,7 +5,7 @@ import type { Bridge } from "./bridge";
 import { IS_ANDROID, type System, type Timer } from "./system";
 
 /** A slow voice: about 130 words a minute. */
-export const speakingMs = (words: string): number => 200 + words.length * 75;
+const speakingMs = (words: string): number => 200 + words.length * 75;
 
 interface Utterance {
   readonly words: string;
