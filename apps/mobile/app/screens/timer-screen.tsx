@@ -34,7 +34,7 @@ function Timer({ workout, navigation }: TimerProps): ReactElement {
       {isFocused && <KeepAwake />}
       <Stage workout={workout} interval={interval} isPaused={isPaused} />
       <CueBanners onOpenSettings={() => navigation.navigate("Settings")} />
-      <WorkoutProgress workout={workout} interval={interval} />
+      <WorkoutProgress workout={workout} currentIndex={interval.index} />
     </Screen>
   );
 }

@@ -26,12 +26,8 @@ export function missingWrites(saved: Saved, copies: DamagedCopies, mirror: Mirro
     const text = copies[key];
     return text === undefined ? [] : [{ key: `${key}.damaged`, text }].filter(isMissing);
   };
-  const own = WRITE_ORDER.filter((key) => copyOf(key).every(({ text }) => text === null)).map(
-    (key) => ({
-      key,
-      text: textOf(saved[key]),
-    }),
-  );
+  const isCopySafe = (key: SavedKey): boolean => copyOf(key).every(({ text }) => text === null);
+  const own = WRITE_ORDER.filter(isCopySafe).map((key) => ({ key, text: textOf(saved[key]) }));
   return [...own.filter(isMissing), ...WRITE_ORDER.flatMap(copyOf)];
 }
 

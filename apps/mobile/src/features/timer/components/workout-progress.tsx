@@ -1,5 +1,4 @@
 import { describeInterval, formatDuration, type PlanWorkout, totalSeconds } from "@couch-10k/plan";
-import type { PlacedInterval } from "@couch-10k/timer";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
@@ -21,11 +20,10 @@ function Totals({ totalSec }: { totalSec: number }): ReactElement {
 
 interface WorkoutProgressProps {
   workout: PlanWorkout;
-  interval: PlacedInterval;
+  currentIndex: number;
 }
 
-export function WorkoutProgress({ workout, interval }: WorkoutProgressProps): ReactElement {
-  const currentIndex = interval.index;
+export function WorkoutProgress({ workout, currentIndex }: WorkoutProgressProps): ReactElement {
   const { skip } = useActions();
   const next = workout.intervals[currentIndex + 1];
   const count = workout.intervals.length;
