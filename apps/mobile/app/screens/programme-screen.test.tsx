@@ -94,6 +94,10 @@ test("the live card shows the interval and counts it down", async () => {
   await openApp();
   await startNextWorkout();
   await wait(5 * MINUTE + 10 * SECOND);
+  // A swipe back shows it before it is in front, so it must hold no wrong time.
+  expect(
+    screen.getByLabelText(/^Return to workout/, { includeHiddenElements: true }),
+  ).not.toHaveTextContent(/\d:\d\d/);
   await tap("Back");
   expect(button(/^Return to workout/)).toHaveTextContent(/Run 1 of 8.*0:50$/);
   await wait(51 * SECOND);

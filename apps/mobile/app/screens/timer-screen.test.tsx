@@ -242,3 +242,13 @@ test("on iOS, only a swipe from the edge leaves the Timer", async () => {
   await runFor(0);
   expect(screen.root.findAllByType("RNSScreen").at(-1).props.fullScreenSwipeEnabled).toBe("false");
 });
+
+test("on a phone, no text on the Timer or in a dialog grows past 200%", async () => {
+  await runFor(0);
+  await tap("End");
+  const growing = screen.root.findAll(
+    ({ type, props }) => type === "Text" && props.allowFontScaling !== false,
+  );
+  expect(growing.length).toBeGreaterThan(10);
+  expect(growing.filter(({ props }) => !(props.maxFontSizeMultiplier <= 2))).toEqual([]);
+});

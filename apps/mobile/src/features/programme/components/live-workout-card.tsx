@@ -15,10 +15,10 @@ function LiveCard({ workout }: { workout: PlanWorkout }): ReactElement {
   const { openTimer } = useActions();
   const isPaused = useTrainerState((state) => state.session?.state === "paused");
   const interval = useCurrentInterval(workout);
-  // Under another screen it stands still, so that only the screen in front renders each second.
+  // Under another screen it has no time, so that only the screen in front renders each second.
   const isFocused = useIsFocused();
-  const secondsLeft = useTrainerState((state) =>
-    isFocused ? interval.endSec - state.elapsedSec : interval.seconds,
+  const countdown = useTrainerState((state) =>
+    isFocused ? formatDuration(interval.endSec - state.elapsedSec) : null,
   );
   const title = `${workoutTitle(workout)}${isPaused ? ", paused" : ""}`;
   const name = countedName(workout, interval);
@@ -39,7 +39,7 @@ function LiveCard({ workout }: { workout: PlanWorkout }): ReactElement {
       <View className="flex-row items-center gap-1">
         <Icon name={isPaused ? "pause-circle" : "timer"} color="done" />
         <AppText variant="headline" tabular>
-          {formatDuration(secondsLeft)}
+          {countdown}
         </AppText>
       </View>
     </Touchable>
