@@ -10,7 +10,7 @@ export type Outcome<T> =
 interface Limits {
   readonly deadlineMs?: number;
   /** A call that missed its deadline has answered after all, and may have changed something. */
-  readonly onLate?: () => void;
+  readonly onLate?: (hasWorked: boolean) => void;
 }
 
 /** The device's edge, where a native call may throw, reject, answer late or never answer. */
@@ -36,7 +36,7 @@ export function createEdge(clock: Clock): Edge {
       let callOffDeadline: (() => void) | undefined;
 
       function settle(outcome: Outcome<T>): void {
-        if (isSettled) return onLate?.();
+        if (isSettled) return onLate?.(outcome.worked);
         isSettled = true;
         callOffDeadline?.();
         if (outcome.worked) lastCauses.delete(what);

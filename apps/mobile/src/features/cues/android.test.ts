@@ -69,6 +69,18 @@ describe("the lock screen", () => {
     expect(tonesHeard()).toEqual(["3660 walk app", "3900 run app", "3960 walk app"]);
   });
 
+  test("holds the wake lock in a pause no longer than a cancel's deadline", async () => {
+    await runLockedUntil(MINUTE);
+    phone.bridge.fail("cancel", "never answers");
+    await press("Pause");
+    await phone.pass(3 * SECOND);
+    for (let second = 0; second < 30; second += 1) {
+      expect(phone.leftovers).toEqual(HELD_IN_A_PAUSE);
+      phone.system.stir();
+      await phone.pass(SECOND);
+    }
+  });
+
   test("has buttons that work from the shade, with the app in front", async () => {
     const { state } = await launchAndStart("w01d1");
     await phone.pass(SECOND);

@@ -192,6 +192,15 @@ describe("when the notifications fail", () => {
     expect(phone.notifications.pending.size).toBe(18);
   });
 
+  test("by every cancel being late, they are not asked for again and again", async () => {
+    const { actions } = await launchAndStart("w01d1");
+    phone.bridge.latencyMs = () => 2 * SECOND;
+    actions.pause();
+    await phone.pass(MINUTE);
+    expect(phone.bridge.calls.filter(({ name }) => name === "cancel")).toHaveLength(18);
+    expect(phone.leftovers).toEqual(HELD_IN_A_PAUSE);
+  });
+
   test("by a schedule that lands after Pause, it is cancelled", async () => {
     phone.bridge.fail("schedule", "answers 5 s late");
     const { actions } = await launchAndStart("w01d1");

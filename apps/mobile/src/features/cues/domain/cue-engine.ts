@@ -20,6 +20,9 @@ import {
   wantedNotifications,
 } from "./wanted-notifications";
 
+/** How long after a move the app stays awake for its cancels: until a hung one has been swept. */
+const LINGER_MS = 3500;
+
 export interface CueDevices {
   readonly edge: Edge;
   readonly outputs: CueOutputs;
@@ -37,9 +40,10 @@ export function startCueEngine(store: TrainerStore, devices: CueDevices): void {
     onTone: (hasPlayed) => actions.reportCueHealth({ soundFailed: !hasPlayed }),
     onIdle: update,
   });
-  const wantNotifications = createNotificationNet(devices.notifications, edge, (ids, hasFailed) => {
+  const net = createNotificationNet(devices.notifications, edge, (ids, hasFailed) => {
     actions.recordNotifications(ids);
     actions.reportCueHealth({ schedulingFailed: hasFailed });
+    updateKeepAlive();
   });
   const keepAlive = devices.createKeepAlive({
     onBeat(isHolding) {
@@ -57,6 +61,7 @@ export function startCueEngine(store: TrainerStore, devices: CueDevices): void {
   let stretch = stretchOf(session);
   let cuedUpToMs = session ? elapsedMs(session, clock.now()) : 0;
   let wasInFront = state.getState().isForeground;
+  let movedAt = -Infinity;
   let withdrawnMs: number | null = null;
   let posted: WantedNotification | null = null;
 
@@ -93,7 +98,7 @@ export function startCueEngine(store: TrainerStore, devices: CueDevices): void {
     const { permission, settings } = state.getState();
     const isRefused = permission === "denied" || permission === "undetermined";
     const standing = { elapsedMs: cuedUpToMs, soundOn: settings.soundOn, withdrawnMs, posted };
-    wantNotifications(stretch && !isRefused ? wantedNotifications(stretch, standing) : []);
+    net.want(stretch && !isRefused ? wantedNotifications(stretch, standing) : []);
   }
 
   function updateKeepAlive(): void {
@@ -101,7 +106,10 @@ export function startCueEngine(store: TrainerStore, devices: CueDevices): void {
     const isOfUse = soundOn || voiceOn || !keepAlive.isAudio;
     const isOver = session?.state === "finished" && !announcer.isBusy();
     keepAlive.show(session && !isOver ? lockScreenCard(session, clock.now()) : null);
-    keeper.want(isOfUse && session !== null && session.state !== "paused" && !isOver);
+    const isNeeded = isOfUse && session !== null && session.state !== "paused" && !isOver;
+    // A phone that slept now could not retry a cancel that hangs, and would sound in the pause.
+    const isCancelling = keeper.isAlive() && net.isBusy() && clock.now() - movedAt < LINGER_MS;
+    keeper.want(isNeeded || isCancelling);
     actions.reportCueHealth({ isReadyForPocket: keeper.isAlive() || !isOfUse });
   }
 
@@ -123,6 +131,7 @@ export function startCueEngine(store: TrainerStore, devices: CueDevices): void {
     const { kind } = move;
     const before = stretch;
     session = move.session;
+    movedAt = move.at;
     if (kind !== "timeUp") stretch = stretchOf(session);
     if (kind !== "timeUp" && kind !== "clock") {
       cuedUpToMs = session ? elapsedMs(session, move.at) : 0;

@@ -15,23 +15,32 @@ interface Entry {
   isInDoubt: boolean;
 }
 
-/** Makes the system's notifications match these, and keeps trying until they do. */
-export type WantNotifications = (notifications: readonly WantedNotification[]) => void;
+export interface NotificationNet {
+  /** Makes the system's notifications match these, and keeps trying until they do. */
+  want(notifications: readonly WantedNotification[]): void;
+  /** Whether a call is under way. The net reports each time that this ends. */
+  isBusy(): boolean;
+}
 
 export function createNotificationNet(
   notifications: Notifications,
   { clock, attempt, insist }: Edge,
   report: (ids: string[], hasFailed: boolean) => void,
-): WantNotifications {
+): NotificationNet {
   const entries = new Map<string, Entry>();
   let wanted: readonly WantedNotification[] = [];
   /** Set when cancelling one by one may not be enough. */
   let isSweepDue = false;
 
   function entryOf(id: string): Entry {
-    const blank = { alert: null, isAsking: false, hasFailed: false, isInDoubt: false };
-    if (!entries.has(id)) entries.set(id, blank);
-    return entries.get(id) ?? blank;
+    const entry = entries.get(id) ?? {
+      alert: null,
+      isAsking: false,
+      hasFailed: false,
+      isInDoubt: false,
+    };
+    entries.set(id, entry);
+    return entry;
   }
 
   function doubt(ids: readonly string[]): void {
@@ -39,23 +48,33 @@ export function createNotificationNet(
     reconcile();
   }
 
+  const isBusy = (): boolean => [...entries.values()].some(({ isAsking }) => isAsking);
   const placedIds = (): string[] => [...entries].flatMap(([id, { alert }]) => (alert ? id : []));
 
   async function ask(id: string, alert: Alert | null, call: () => Promise<void>): Promise<void> {
     const entry = Object.assign(entryOf(id), { alert, isAsking: true, isInDoubt: false });
     const what = alert ? "schedule a notification" : "cancel a notification";
-    const { worked } = await attempt(what, call, { onLate: () => doubt([id]) });
+    function onLate(hasWorked: boolean): void {
+      // A slow cancel is as good as a quick one, and asking again would only be as slow.
+      if (hasWorked && !alert && !entry.alert && entries.get(id) === entry && !entry.isAsking) {
+        entry.hasFailed = false;
+        entries.delete(id);
+      } else doubt([id]);
+    }
+    const { worked } = await attempt(what, call, { onLate });
     Object.assign(entry, { isAsking: false, hasFailed: !worked });
     if (!worked) clock.after(RETRY_AFTER_MS, () => entry.hasFailed && doubt([id]));
     if (!alert && !worked) isSweepDue = true;
     if (!alert && worked && !entry.isInDoubt) entries.delete(id);
     reconcile();
-    if ([...entries.values()].some(({ isAsking }) => isAsking)) return;
-    const failed = placedIds().filter((placed) => entryOf(placed).hasFailed);
-    report(
-      placedIds().filter((placed) => !failed.includes(placed)),
-      failed.length > 0,
-    );
+    reportIfSettled();
+  }
+
+  function reportIfSettled(): void {
+    if (isBusy()) return;
+    const asked = placedIds();
+    const held = asked.filter((id) => !entryOf(id).hasFailed);
+    report(held, held.length < asked.length);
   }
 
   function place({ id, fireAt, boundary, alert }: WantedNotification): void {
@@ -103,8 +122,11 @@ export function createNotificationNet(
   // Afterwards, since one that fires before the list is made is not on it.
   void takeOver().then(() => insist("dismiss old notifications", notifications.dismissAll));
 
-  return (next) => {
-    wanted = next;
-    reconcile();
+  return {
+    want(next) {
+      wanted = next;
+      reconcile();
+    },
+    isBusy,
   };
 }
