@@ -5,6 +5,7 @@ import createEmitter, { type Emitter } from "mitt";
 import { createStore, type StoreApi } from "zustand";
 
 import type { Clock } from "@/src/lib/clock";
+import { TOUCH_GUARD_MS } from "@/src/lib/touch";
 
 import type { MoveKind, TrainerEvents } from "./events";
 import { repairedAfterKill, withoutWorkouts } from "./progress-changes";
@@ -16,8 +17,6 @@ import {
   type TrainerState,
 } from "./state";
 import { createTimekeeper, type Transition } from "./timekeeper";
-
-const DOUBLE_TAP_MS = 400;
 
 export interface Actions {
   /** Takes over from the last run of the app, once its data is in the store. */
@@ -64,7 +63,7 @@ export function createTrainerStore(clock: Clock): TrainerStore {
 
   /** Applies the transition unless this is the second half of a double tap. */
   function tap(button: keyof typeof lastTapAt, kind: MoveKind, transition: Transition): void {
-    if (clock.monotonic() - lastTapAt[button] < DOUBLE_TAP_MS) return;
+    if (clock.monotonic() - lastTapAt[button] < TOUCH_GUARD_MS) return;
     apply(kind, (session, now) => {
       const next = transition(session, now);
       if (next !== session) lastTapAt[button] = clock.monotonic();
