@@ -42,7 +42,7 @@ test("2. The W1D1 Detail lists its intervals in red and blue, and totals 30:00",
     ["Walk 1:30", walk],
   ];
   const rows = screen.getAllByRole("listitem");
-  expect(rows.map((row) => [row.props["aria-label"], colourBehind(row.children[0])])).toEqual([
+  expect(rows.map((row) => [row.props.accessibilityLabel, colourBehind(row.children[0])])).toEqual([
     ["Warm-up walk 5:00", walk],
     ...Array(8).fill(pair).flat(),
     ["Cool-down walk 5:00", walk],

@@ -51,7 +51,11 @@ export function OverlayHost({ screenKey, children }: OverlayHostProps): ReactEle
         <ToastContext value={isScreenCovered ? undefined : toast}>{children}</ToastContext>
         {shield}
         {shown && (
-          <OverlayWindow name={shown.name} onClose={isFinished ? closeSummary : () => show(null)}>
+          <OverlayWindow
+            key={shown.name}
+            name={shown.name}
+            onClose={isFinished ? closeSummary : () => show(null)}
+          >
             <ToastContext value={isScreenCovered ? toast : undefined}>{shown.content}</ToastContext>
             {shield}
           </OverlayWindow>

@@ -21,5 +21,5 @@ module.exports = (platform, files) => ({
   transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join("|")})`],
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
   setupFiles: ["react-native-gesture-handler/jestSetup"],
-  setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
+  setupFilesAfterEnv: ["<rootDir>/test/setup.ts", "<rootDir>/test/native-views.ts"],
 });

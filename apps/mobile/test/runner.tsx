@@ -10,6 +10,7 @@ import { phone } from "./phone/phone";
 import { IS_ANDROID } from "./phone/system";
 
 type Name = string | RegExp;
+type Element = ReturnType<typeof screen.getByRole>;
 
 /** VoiceOver knows neither of these roles, so on iOS they are buttons. */
 export const TAB = IS_ANDROID ? "tab" : "button";
@@ -71,11 +72,18 @@ export async function skipToTheEnd(): Promise<void> {
 }
 
 /** Android's Back button, or VoiceOver's scrub, made while this element has the focus. */
-export const escapeFrom = (element: ReturnType<typeof screen.getByRole>): Promise<void> =>
+export const escapeFrom = (element: Element): Promise<void> =>
   onPhone(() => fireEvent(element, IS_ANDROID ? "requestClose" : "accessibilityEscape"));
 
 /** The colour of the nearest thing behind an element that has one. */
-export function colourBehind(element: ReturnType<typeof screen.getByRole> | null): unknown {
+export function colourBehind(element: Element | null): unknown {
   if (!element) return undefined;
   return StyleSheet.flatten(element.props.style)?.backgroundColor ?? colourBehind(element.parent);
+}
+
+/** What can scroll an element out of view, if anything can. */
+export function scrollerOf(element: Element | null): Element | null {
+  return !element || String(element.type) === "RCTScrollView"
+    ? element
+    : scrollerOf(element.parent);
 }

@@ -11,13 +11,7 @@ export interface OverlayWindowProps {
 /** Puts an overlay over everything else, and keeps the keyboard and screen readers inside it. */
 export function OverlayWindow({ name, onClose, children }: OverlayWindowProps): ReactElement {
   return (
-    <Modal
-      aria-label={name}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-    >
+    <Modal aria-label={name} transparent onRequestClose={onClose}>
       {children}
     </Modal>
   );

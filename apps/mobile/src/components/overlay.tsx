@@ -57,7 +57,12 @@ export function Panel({ place, onPressOutside, children, footer }: PanelProps): 
             className={`max-w-[480px] shrink bg-raised ${panel}`}
             style={{ paddingBottom: isSheet ? bottom : 0 }}
           >
-            <ScrollView tabIndex={footer ? 0 : undefined} keyboardShouldPersistTaps="handled">
+            <ScrollView
+              tabIndex={footer ? 0 : undefined}
+              keyboardShouldPersistTaps="handled"
+              // It grows by default, and Yoga would stretch the panel with it.
+              style={{ flexGrow: 0 }}
+            >
               {children}
             </ScrollView>
             {footer}

@@ -1,0 +1,26 @@
+import { DeviceEventEmitter, Platform } from "react-native";
+
+// Jest's own View and Modal keep every prop. React Native's translate some and drop the rest.
+jest.unmock("react-native/Libraries/Components/View/View");
+jest.mock("react-native/Libraries/Components/View/ViewNativeComponent", () => {
+  const { Component, createElement } = jest.requireActual("react");
+  class NativeView extends Component {
+    measure(): void {}
+    render(): unknown {
+      const known = Object.entries(this.props).filter(([name]) => !name.startsWith("aria-"));
+      return createElement("View", Object.fromEntries(known));
+    }
+  }
+  return { __esModule: true, default: NativeView };
+});
+if (Platform.OS === "android") jest.dontMock("react-native/Libraries/Modal/Modal");
+
+// Jest's own hook always answers "light".
+jest.unmock("react-native/Libraries/Utilities/useColorScheme");
+jest.mock("react-native/Libraries/Utilities/NativeAppearance", () => ({
+  __esModule: true,
+  default: { getColorScheme: () => "light", addListener() {}, removeListeners() {} },
+}));
+
+export const setSystemTheme = (colorScheme: "light" | "dark"): void =>
+  DeviceEventEmitter.emit("appearanceChanged", { colorScheme });
