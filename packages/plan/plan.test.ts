@@ -105,4 +105,6 @@ test.each([
   ["w03d1", "2 × run 1:30, walk 1:30, run 3:00, walk 3:00"],
   ["w05d2", "Run 8:00, walk 5:00, run 8:00"],
   ["w12d3", "Run 70:00"],
-])("%s in a line is %s", (id, line) => expect(describeMainBlock(workoutById(id))).toBe(line));
+])("%s in a line is %s, and no line can break before a time", (id, line) =>
+  expect(describeMainBlock(workoutById(id))).toBe(line.replace(/ (?=\d+:)/g, "\u00A0")),
+);

@@ -26,14 +26,19 @@ export const intervalName = (workout: PlanWorkout, interval: Interval): string =
 export const describeInterval = (workout: PlanWorkout, interval: Interval): string =>
   `${intervalName(workout, interval)} ${formatDuration(interval.seconds)}`;
 
+/** Joined by a space at which no line breaks. */
+const withDuration = (name: string, seconds: number): string =>
+  `${name}\u00A0${formatDuration(seconds)}`;
+
+export const describeNext = (workout: PlanWorkout, next: Interval | undefined): string =>
+  `Next: ${next ? withDuration(intervalName(workout, next), next.seconds) : "Finish"}`;
+
 export const describeDurations = (workout: PlanWorkout): string =>
   `${formatDuration(totalSeconds(workout))} total · ${runningSeconds(workout) / 60} min running`;
 
 /** What lies between the warm-up and the cool-down, in a line: "8 × run 1:00, walk 1:30". */
 export function describeMainBlock({ intervals }: PlanWorkout): string {
-  const parts = intervals
-    .slice(1, -1)
-    .map(({ kind, seconds }) => `${kind} ${formatDuration(seconds)}`);
+  const parts = intervals.slice(1, -1).map(({ kind, seconds }) => withDuration(kind, seconds));
   const repeatsEvery = (length: number): boolean =>
     parts.length % length === 0 && parts.every((part, index) => part === parts[index % length]);
   const length = 1 + parts.findIndex((_, index) => repeatsEvery(index + 1));
@@ -43,6 +48,7 @@ export function describeMainBlock({ intervals }: PlanWorkout): string {
 
 export const SCHEDULE_ADVICE = "Three runs a week, with a rest day between them.";
 export const PACE_ADVICE = "Run slowly enough to talk, and stop if it hurts.";
+export const LOCK_ADVICE = "You can lock your phone now";
 
 const NOTES: Readonly<Record<string, string>> = {
   w05d3: "This is your first non-stop run. Start slower than you think you need to.",

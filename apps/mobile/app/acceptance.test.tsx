@@ -5,13 +5,13 @@ import { completionsOf } from "@/test/fixtures/completions";
 import { MINUTE, SECOND } from "@/test/launch";
 import { phone } from "@/test/phone/phone";
 import {
-  colourBehind,
   longPress,
   onPhone,
   openApp,
   openSettings,
   skipToTheEnd,
   startNextWorkout,
+  styleAround,
   TAB,
   tap,
   type,
@@ -21,6 +21,7 @@ import {
 const button = (name) => screen.getByRole("button", { name });
 const ring = () => screen.getByRole("progressbar", { name: "Overall progress" });
 const tickedDays = () => screen.queryAllByRole("button", { name: /^Day.*, complete$/ });
+const colourBehind = (element) => styleAround(element).backgroundColor;
 const WEEK_ONE = completionsOf("w01d1", "w01d2", "w01d3");
 
 test("1. A fresh install shows W1, 0% and no checkmarks, and Continue points to W1D1", async () => {

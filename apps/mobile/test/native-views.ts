@@ -1,4 +1,4 @@
-import { DeviceEventEmitter, Platform } from "react-native";
+import { DeviceEventEmitter, Dimensions, Platform, type ScaledSize } from "react-native";
 
 // Jest's own View and Modal keep every prop. React Native's translate some and drop the rest.
 jest.unmock("react-native/Libraries/Components/View/View");
@@ -24,3 +24,9 @@ jest.mock("react-native/Libraries/Utilities/NativeAppearance", () => ({
 
 export const setSystemTheme = (colorScheme: "light" | "dark"): void =>
   DeviceEventEmitter.emit("appearanceChanged", { colorScheme });
+
+export function setScreen(size: Omit<ScaledSize, "scale">): void {
+  Dimensions.set({ window: { ...size, scale: 3 } });
+}
+
+beforeEach(() => setScreen({ width: 393, height: 852, fontScale: 1 }));

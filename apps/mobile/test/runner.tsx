@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { StyleSheet } from "react-native";
+import { StyleSheet, type ViewStyle } from "react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import { Root } from "@/app/root";
@@ -75,11 +75,9 @@ export async function skipToTheEnd(): Promise<void> {
 export const escapeFrom = (element: Element): Promise<void> =>
   onPhone(() => fireEvent(element, IS_ANDROID ? "requestClose" : "accessibilityEscape"));
 
-/** The colour of the nearest thing behind an element that has one. */
-export function colourBehind(element: Element | null): unknown {
-  if (!element) return undefined;
-  return StyleSheet.flatten(element.props.style)?.backgroundColor ?? colourBehind(element.parent);
-}
+/** Each style as the nearest view at or around an element sets it. */
+export const styleAround = (element: Element | null): ViewStyle =>
+  element ? { ...styleAround(element.parent), ...StyleSheet.flatten(element.props.style) } : {};
 
 /** What can scroll an element out of view, if anything can. */
 export function scrollerOf(element: Element | null): Element | null {

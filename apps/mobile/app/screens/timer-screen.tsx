@@ -4,9 +4,11 @@ import { useKeepAwake } from "expo-keep-awake";
 import type { ReactElement } from "react";
 
 import { AppBar } from "@/src/components/app-bar";
+import { CompactText } from "@/src/components/app-text";
 import { Screen } from "@/src/components/screen";
 import { Controls } from "@/src/features/timer/components/controls";
 import { CueBanners } from "@/src/features/timer/components/cue-banners";
+import { NextInterval } from "@/src/features/timer/components/next-interval";
 import { Stage } from "@/src/features/timer/components/stage";
 import { WorkoutProgress } from "@/src/features/timer/components/workout-progress";
 import { useTrainerState } from "@/src/store/trainer-context";
@@ -29,7 +31,12 @@ function Timer({ workout, navigation }: TimerProps): ReactElement {
   return (
     <Screen
       appBar={<AppBar title={workoutTitle(workout)} onBack={navigation.goBack} />}
-      footer={<Controls isPaused={isPaused} />}
+      footer={
+        <>
+          <NextInterval workout={workout} currentIndex={interval.index} />
+          <Controls isPaused={isPaused} />
+        </>
+      }
     >
       {isFocused && <KeepAwake />}
       <Stage workout={workout} interval={interval} isPaused={isPaused} />
@@ -41,5 +48,10 @@ function Timer({ workout, navigation }: TimerProps): ReactElement {
 
 export function TimerScreen({ navigation }: ScreenProps<"Timer">): ReactElement | null {
   const workoutId = useTrainerState((state) => state.session?.workoutId);
-  return workoutId ? <Timer workout={workoutById(workoutId)} navigation={navigation} /> : null;
+  if (!workoutId) return null;
+  return (
+    <CompactText>
+      <Timer workout={workoutById(workoutId)} navigation={navigation} />
+    </CompactText>
+  );
 }

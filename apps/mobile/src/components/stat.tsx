@@ -2,10 +2,16 @@ import type { ReactElement } from "react";
 
 import { AppText } from "./app-text";
 
+interface StatProps {
+  label: string;
+  value: string;
+  labelVariant?: "body" | "hint";
+}
+
 /** A label and its figure, read as one: "Elapsed 0:01". */
-export function Stat({ label, value }: { label: string; value: string }): ReactElement {
+export function Stat({ label, value, labelVariant = "body" }: StatProps): ReactElement {
   return (
-    <AppText color="muted" className="native:leading-7">
+    <AppText variant={labelVariant} color="muted">
       {label}{" "}
       <AppText variant="title" tabular>
         {value}

@@ -1,4 +1,10 @@
-import { describeInterval, intervalName, paceOf, type PlanWorkout } from "@couch-10k/plan";
+import {
+  describeInterval,
+  intervalName,
+  LOCK_ADVICE,
+  paceOf,
+  type PlanWorkout,
+} from "@couch-10k/plan";
 import { intervalCaption, type PlacedInterval } from "@couch-10k/timer";
 import type { ReactElement } from "react";
 import { View } from "react-native";
@@ -6,6 +12,7 @@ import { View } from "react-native";
 import { AppText } from "@/src/components/app-text";
 import { Button } from "@/src/components/button";
 import { Icon } from "@/src/components/icon";
+import { TouchShield } from "@/src/components/touch-shield";
 import { useAnnouncement } from "@/src/lib/use-announcement";
 import { useActions, useTrainerState } from "@/src/store/trainer-context";
 import { useColors } from "@/src/theme/colors";
@@ -19,24 +26,35 @@ interface StageProps {
   isPaused: boolean;
 }
 
-/** Undo stands here, by what the Skip changed and away from the finger that made it. */
-function CaptionRow({ workout, interval, isPaused }: StageProps): ReactElement {
+function Caption({ workout, interval, isPaused }: StageProps): ReactElement {
+  const mayLock = useTrainerState((state) => interval.kind === "warmup" && isSafeToLock(state));
+  return (
+    <View className={`shrink rounded-full ${isPaused ? "bg-on-stage px-4 py-1" : ""}`}>
+      <AppText
+        variant="label"
+        color={isPaused ? "paused-stage" : "on-stage"}
+        className="text-center"
+      >
+        {isPaused ? "Paused" : intervalCaption(workout, interval)}
+      </AppText>
+      {mayLock && !isPaused && (
+        <AppText variant="hint" color="on-stage" className="text-center">
+          {LOCK_ADVICE}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+/** It stands by what the Skip changed, and away from the finger that made it. */
+function UndoButton(): ReactElement | null {
   const { undoSkip } = useActions();
   const canUndo = useTrainerState((state) => state.undoableSkips.length > 0);
-  const mayLock = useTrainerState((state) => interval.kind === "warmup" && isSafeToLock(state));
-  const caption = mayLock ? "You can lock your phone now" : intervalCaption(workout, interval);
+  if (!canUndo) return null;
   return (
-    <View className="max-w-full flex-row flex-wrap items-center justify-center gap-x-3">
-      <View className={`max-w-full rounded-full ${isPaused ? "bg-on-stage px-4" : ""}`}>
-        <AppText
-          variant="label"
-          color={isPaused ? "paused-stage" : "on-stage"}
-          className="text-center"
-        >
-          {isPaused ? "Paused" : caption}
-        </AppText>
-      </View>
-      {canUndo && <Button label="Undo" icon="undo" kind="onStage" onPress={undoSkip} />}
+    <View>
+      <Button label="Undo" icon="undo" kind="onStage" onPress={undoSkip} />
+      <TouchShield />
     </View>
   );
 }
@@ -67,7 +85,11 @@ export function Stage(props: StageProps): ReactElement {
         </AppText>
       </View>
       <Countdown interval={interval} />
-      <CaptionRow {...props} />
+      {/* Always as tall as Undo, whose coming and going would otherwise resize the countdown. */}
+      <View className="min-h-12 flex-row items-center justify-center gap-3 self-stretch px-2">
+        <Caption {...props} />
+        <UndoButton />
+      </View>
     </View>
   );
 }

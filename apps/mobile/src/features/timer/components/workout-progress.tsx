@@ -1,20 +1,22 @@
-import { describeInterval, formatDuration, type PlanWorkout, totalSeconds } from "@couch-10k/plan";
+import { formatDuration, type PlanWorkout, totalSeconds } from "@couch-10k/plan";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { AppText } from "@/src/components/app-text";
-import { Button } from "@/src/components/button";
 import { SegmentedBar } from "@/src/components/segmented-bar";
 import { Stat } from "@/src/components/stat";
-import { useActions, useTrainerState } from "@/src/store/trainer-context";
+import { useTrainerState } from "@/src/store/trainer-context";
 
-function Totals({ totalSec }: { totalSec: number }): ReactElement {
+/** A line under the bar, and the same in figures. Apart from the bar, as it renders each second. */
+function TimePassed({ totalSec }: { totalSec: number }): ReactElement {
   const elapsedSec = useTrainerState((state) => state.elapsedSec);
   return (
-    <View className="flex-row flex-wrap justify-between gap-x-2">
-      <Stat label="Elapsed" value={formatDuration(elapsedSec)} />
-      <Stat label="Remaining" value={formatDuration(totalSec - elapsedSec)} />
-    </View>
+    <>
+      <View className="h-0.5 bg-ink" style={{ width: `${(elapsedSec / totalSec) * 100}%` }} />
+      <View className="flex-row flex-wrap justify-between gap-x-2">
+        <Stat label="Elapsed" labelVariant="hint" value={formatDuration(elapsedSec)} />
+        <Stat label="Remaining" labelVariant="hint" value={formatDuration(totalSec - elapsedSec)} />
+      </View>
+    </>
   );
 }
 
@@ -24,21 +26,13 @@ interface WorkoutProgressProps {
 }
 
 export function WorkoutProgress({ workout, currentIndex }: WorkoutProgressProps): ReactElement {
-  const { skip } = useActions();
-  const next = workout.intervals[currentIndex + 1];
   const count = workout.intervals.length;
   return (
-    <View className="gap-1 px-4 py-2">
+    <View className="gap-0.5 px-4 pb-1 pt-2">
       <View accessible role="img" aria-label={`Segment ${currentIndex + 1} of ${count}`}>
         <SegmentedBar workout={workout} height={28} currentIndex={currentIndex} />
       </View>
-      <Totals totalSec={totalSeconds(workout)} />
-      <View className="flex-row flex-wrap items-center gap-2">
-        <AppText variant="label" className="grow basis-[6rem]">
-          Next: {next ? describeInterval(workout, next) : "Finish"}
-        </AppText>
-        <Button label="Skip interval" icon="skip-next" kind="tonal" onPress={skip} />
-      </View>
+      <TimePassed totalSec={totalSeconds(workout)} />
     </View>
   );
 }

@@ -1,0 +1,26 @@
+import { describeNext, type PlanWorkout } from "@couch-10k/plan";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { AppText } from "@/src/components/app-text";
+import { Button } from "@/src/components/button";
+import { useActions } from "@/src/store/trainer-context";
+
+interface NextIntervalProps {
+  workout: PlanWorkout;
+  currentIndex: number;
+}
+
+/** What comes next, and the button that goes there. */
+export function NextInterval({ workout, currentIndex }: NextIntervalProps): ReactElement {
+  const { skip } = useActions();
+  return (
+    <View className="flex-row flex-wrap items-center justify-end gap-1 px-4 pb-2">
+      {/* Room for "Event 70:00" in compact text at its largest. */}
+      <AppText variant="label" className="grow basis-[120px]">
+        {describeNext(workout, workout.intervals[currentIndex + 1])}
+      </AppText>
+      <Button label="Skip interval" icon="skip-next" kind="tonal" onPress={skip} />
+    </View>
+  );
+}
