@@ -5,6 +5,7 @@ import { type Overlay, OverlayContext } from "@/src/components/overlay";
 import { OverlayWindow } from "@/src/components/overlay-window";
 import { ToastContext } from "@/src/components/toast";
 import { TouchShield } from "@/src/components/touch-shield";
+import { useLiftGuard } from "@/src/components/use-lift-guard";
 import { SUMMARY } from "@/src/features/timer/components/summary-sheet";
 import { useAnnouncement } from "@/src/lib/use-announcement";
 import { useActions, useTrainerState } from "@/src/store/trainer-context";
@@ -34,6 +35,7 @@ export function OverlayHost({ screenKey, children }: OverlayHostProps): ReactEle
   const { closeSummary } = useActions();
   const isFinished = useTrainerState((state) => state.session?.state === "finished");
   const toast = useToast();
+  useLiftGuard();
   const scene = isFinished ? SUMMARY.name : screenKey;
   const [opened, setOpened] = useState({ scene, overlay: null as Overlay | null });
   if (opened.scene !== scene) setOpened({ scene, overlay: null });

@@ -1,11 +1,13 @@
 import { expect, test } from "@playwright/test";
 
+import { TOUCH_GUARD_MS } from "../src/lib/touch";
+import { completionsOf } from "../test/fixtures/completions";
 import { control, prepare, press, startNextWorkout } from "./browser";
 
 test.use({ hasTouch: true, viewport: { width: 375, height: 647 } });
 
 test.beforeEach(async ({ page }) => {
-  await prepare(page);
+  await prepare(page, { completions: completionsOf("w01d1") });
   await page.clock.install();
   await page.goto("/");
   await control(page, /^Continue/).waitFor();
@@ -19,39 +21,47 @@ const middleOf = async (target) => {
 };
 
 /** The second touch lands where the first did, or on whatever is given as the worst place. */
-async function doubleTap(page, name, secondTarget) {
+async function doubleTap(page, firstTarget, secondTarget) {
   await page.clock.runFor(1000);
-  const first = await middleOf(control(page, name));
+  const first = await middleOf(firstTarget);
   await page.touchscreen.tap(...first);
   await secondTarget?.waitFor();
-  await page.clock.runFor(170);
+  await page.clock.runFor(TOUCH_GUARD_MS - 10);
   await page.touchscreen.tap(...(secondTarget ? await middleOf(secondTarget) : first));
   await page.clock.runFor(1000);
 }
 
+/** Puts a finger down, and returns the function that lifts it. */
+async function touchDown(page, [x, y]) {
+  const devtools = await page.context().newCDPSession(page);
+  const send = (event) => devtools.send("Input.dispatchTouchEvent", event);
+  await send({ type: "touchStart", touchPoints: [{ x, y }] });
+  return () => send({ type: "touchEnd", touchPoints: [] });
+}
+
 test("a double tap on Continue does not start the workout", async ({ page }) => {
-  await doubleTap(page, /^Continue/);
+  await doubleTap(page, control(page, /^Continue/));
   await expect(control(page, "Start")).toBeVisible();
   await expect(page.getByRole("timer")).toHaveCount(0);
 });
 
 test("a double tap on Start does not open the End dialog", async ({ page }) => {
   await press(page, /^Continue/);
-  await doubleTap(page, "Start", control(page, "End"));
+  await doubleTap(page, control(page, "Start"), control(page, "End"));
   await expect(page.getByRole("timer")).toBeVisible();
   await expect(page.getByRole("dialog")).toHaveCount(0);
 });
 
 test("a double tap on End leaves its dialog open", async ({ page }) => {
   await startNextWorkout(page);
-  await doubleTap(page, "End");
+  await doubleTap(page, control(page, "End"));
   await expect(control(page, "End this workout?", "dialog")).toBeVisible();
 });
 
 test("a double tap on Cancel skips no interval", async ({ page }) => {
   await startNextWorkout(page);
   await press(page, "End");
-  await doubleTap(page, "Cancel", control(page, "Skip interval"));
+  await doubleTap(page, control(page, "Cancel"), control(page, "Skip interval"));
   await expect(page.getByRole("dialog")).toHaveCount(0);
   await expect(control(page, "Warm-up walk", "heading")).toBeVisible();
 });
@@ -60,9 +70,70 @@ test("a double tap on Done does not open the next workout", async ({ page }) => 
   await startNextWorkout(page);
   await press(page, "End");
   await press(page, "Mark as complete");
-  await doubleTap(page, "Done", control(page, /^Continue/));
-  await expect(control(page, "Continue: Week 1 · Day 2")).toBeVisible();
+  await doubleTap(page, control(page, "Done"), control(page, /^Continue/));
+  await expect(control(page, "Continue: Week 1 · Day 3")).toBeVisible();
   await expect(control(page, "Start")).toHaveCount(0);
+});
+
+test("a double tap on W5 stays on Week 5, though the row slides", async ({ page }) => {
+  const chip = control(page, "Week 5", "tab");
+  await page.clock.runFor(1000);
+  const place = await middleOf(chip);
+  await page.touchscreen.tap(...place);
+  await expect.poll(async () => (await middleOf(chip))[0]).toBeLessThan(200);
+  await page.clock.runFor(TOUCH_GUARD_MS - 10);
+  await page.touchscreen.tap(...place);
+  await page.clock.runFor(1000);
+  await expect(page.getByRole("tab", { selected: true })).toHaveText("W5");
+});
+
+test("a quick second tap works on chips that stand still, and not on the days that a chip brought", async ({
+  page,
+}) => {
+  await doubleTap(page, control(page, "Week 2", "tab"), control(page, "Week 3", "tab"));
+  await expect(page.getByRole("tab", { selected: true })).toHaveText("W3");
+  await doubleTap(
+    page,
+    control(page, "Week 1, current", "tab"),
+    control(page, /^Day 1.*complete$/),
+  );
+  await expect(control(page, "Week 1", "heading")).toBeVisible();
+});
+
+test("a double tap on Skip does not press the Undo that it brought", async ({ page }) => {
+  await startNextWorkout(page);
+  await doubleTap(page, control(page, "Skip interval"), control(page, "Undo"));
+  await expect(control(page, "Run", "heading")).toBeVisible();
+});
+
+test("lifting the finger from a long press does not press the Reset that has come under it", async ({
+  page,
+}) => {
+  async function holdForASecond(place) {
+    await page.clock.runFor(1000);
+    const lift = await touchDown(page, place);
+    await page.clock.runFor(550);
+    await control(page, "Reset").waitFor();
+    await page.clock.runFor(450);
+    await lift();
+    await page.clock.runFor(1000);
+  }
+  await holdForASecond(await middleOf(control(page, /^Day 1.*complete$/)));
+  const underReset = await middleOf(control(page, "Reset"));
+  await press(page, "Cancel");
+  await holdForASecond(underReset);
+  await expect(control(page, "Reset Week 1 Day 1?", "dialog")).toBeVisible();
+});
+
+test("a touch that begins too soon after a new screen presses nothing, however late it ends", async ({
+  page,
+}) => {
+  await press(page, /^Continue/);
+  const lift = await touchDown(page, await middleOf(control(page, "Start")));
+  await page.clock.runFor(TOUCH_GUARD_MS);
+  await lift();
+  await page.clock.runFor(1000);
+  await expect(control(page, "Start")).toBeVisible();
 });
 
 test("a touch 400 ms after a new screen works, and Undo takes a Skip back", async ({ page }) => {

@@ -5,6 +5,7 @@ import { ScrollView, useWindowDimensions, View } from "react-native";
 import { AppText } from "@/src/components/app-text";
 import { Icon } from "@/src/components/icon";
 import { LongPressable } from "@/src/components/long-pressable";
+import { TouchShield } from "@/src/components/touch-shield";
 import { useTrainerState } from "@/src/store/trainer-context";
 
 import { useResetAction } from "../use-reset-action";
@@ -61,12 +62,13 @@ function ChipScroller({ week, children }: { week: number; children: ReactNode })
   const scroller = useRef<ScrollView>(null);
   const { width } = useWindowDimensions();
   const [rowWidth, setRowWidth] = useState(0);
+  // The chips are near enough equal for this to bring the selected one to the middle.
+  const middle = (rowWidth * (week - 0.5)) / WEEKS.length;
+  const offset = Math.max(Math.min(middle - width / 2, rowWidth - width), 0);
 
   useEffect(() => {
-    // The chips are near enough equal for this to bring the selected one to the middle.
-    const middle = (rowWidth * (week - 0.5)) / WEEKS.length;
-    scroller.current?.scrollTo({ x: Math.max(middle - width / 2, 0) });
-  }, [week, rowWidth, width]);
+    scroller.current?.scrollTo({ x: offset });
+  }, [offset]);
 
   return (
     <ScrollView
@@ -77,6 +79,7 @@ function ChipScroller({ week, children }: { week: number; children: ReactNode })
       className="grow-0"
     >
       {children}
+      <TouchShield key={offset} />
     </ScrollView>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { AppText } from "@/src/components/app-text";
+import { TouchShield } from "@/src/components/touch-shield";
 import { useTrainerState } from "@/src/store/trainer-context";
 
 import { DayCard } from "./day-card";
@@ -32,6 +33,7 @@ export function WeekDays({ week, onOpen }: WeekDaysProps): ReactElement {
       {canReset && (
         <AppText variant="hint">Long-press a completed day or week to reset it.</AppText>
       )}
+      <TouchShield key={week} />
     </View>
   );
 }
