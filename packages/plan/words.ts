@@ -1,5 +1,6 @@
-import type { Completion, Interval, IntervalKind, PlanWorkout } from "./types";
-import { EVENT_DISTANCE_KM, EVENT_ID, runningSeconds, totalSeconds } from "./workouts";
+import { countComplete } from "./position";
+import type { Completion, Completions, Interval, IntervalKind, PlanWorkout } from "./types";
+import { EVENT_DISTANCE_KM, EVENT_ID, PLAN, runningSeconds, totalSeconds } from "./workouts";
 
 export const EVENT_NAME = "10K Event";
 
@@ -47,6 +48,7 @@ export function describeMainBlock({ intervals }: PlanWorkout): string {
 }
 
 export const SCHEDULE_ADVICE = "Three runs a week, with a rest day between them.";
+export const REPEAT_ADVICE = "Too hard, or been away? Repeating a week is normal.";
 export const PACE_ADVICE = "Run slowly enough to talk, and stop if it hurts.";
 export const LOCK_ADVICE = "You can lock your phone now";
 
@@ -58,6 +60,11 @@ const NOTES: Readonly<Record<string, string>> = {
 
 /** A word for the few workouts that need one. */
 export const noteOn = (workout: PlanWorkout): string | undefined => NOTES[workout.id];
+
+export const describeCount = (completions: Completions): string =>
+  `${countComplete(PLAN, completions)} of ${PLAN.length} workouts done`;
+
+export const UNDER_WAY = "Under way";
 
 /** Such as "Done Sat 2 Jan", in the phone's time zone. */
 export function describeCompletion({ completedAt }: Completion): string {

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { ScrollView } from "react-native";
+import { ActivityIndicator, ScrollView, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
 import { AppText } from "@/src/components/app-text";
@@ -12,16 +12,28 @@ interface FailureScreenProps {
   hint: string;
   cause: string;
   onRetry: () => void;
+  isRetrying?: boolean;
 }
 
 /** Stands in for the whole app, so it needs no navigator. */
-export function FailureScreen({ title, hint, cause, onRetry }: FailureScreenProps): ReactElement {
+export function FailureScreen(props: FailureScreenProps): ReactElement {
+  const { title, hint, cause, onRetry, isRetrying } = props;
+  const colors = useColors();
   return (
-    <SafeAreaView style={{ flex: 1, backgroundColor: useColors().page }}>
+    <SafeAreaView style={{ flex: 1, backgroundColor: colors.page }}>
       <ScrollView role="main" contentContainerClassName="grow justify-center p-4">
         <Card title={title} hint={hint}>
           <AppText>{cause}</AppText>
-          <Button label="Try again" onPress={onRetry} />
+          {isRetrying ? (
+            <View className="min-h-12 flex-row items-center justify-center gap-3">
+              <ActivityIndicator aria-hidden color={colors.primary} />
+              <AppText role="alert" variant="label">
+                Trying again…
+              </AppText>
+            </View>
+          ) : (
+            <Button label="Try again" onPress={onRetry} />
+          )}
         </Card>
       </ScrollView>
     </SafeAreaView>

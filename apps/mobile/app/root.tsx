@@ -1,6 +1,6 @@
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
-import { type ReactElement, useEffect } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { ErrorBoundary, type FallbackProps } from "react-error-boundary";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
@@ -25,7 +25,10 @@ function CrashScreen({ error, resetErrorBoundary }: FallbackProps): ReactElement
 }
 
 export function Root({ trainer }: { trainer: Trainer }): ReactElement | null {
-  const loading = useStore(trainer.state, (state) => state.loading);
+  const latest = useStore(trainer.state, (state) => state.loading);
+  // The splash screen does not come back, so a failure stays on show while it is tried again.
+  const [loading, setLoading] = useState(latest);
+  if (latest !== loading && latest.status !== "pending") setLoading(latest);
   const isWaiting = loading.status === "pending";
 
   useEffect(() => () => trainer.events.emit("unmount"), [trainer]);
@@ -51,6 +54,7 @@ export function Root({ trainer }: { trainer: Trainer }): ReactElement | null {
                   title="Couldn't read your progress"
                   hint="Nothing has been changed or deleted."
                   cause={loading.cause}
+                  isRetrying={latest.status === "pending"}
                   onRetry={() => void trainer.load()}
                 />
               ) : (

@@ -2,7 +2,7 @@ import { AxeBuilder } from "@axe-core/playwright";
 import { expect, test } from "@playwright/test";
 
 import { completionsOf } from "../test/fixtures/completions";
-import { control, prepare } from "./browser";
+import { control, enlargeText, prepare } from "./browser";
 
 /** A tap on each of these, in turn, passes through every screen and kind of overlay. */
 const TOUR = [
@@ -75,7 +75,7 @@ for (const percent of [200, 357]) {
     page,
   }) => {
     await page.setViewportSize({ width: 320, height: 568 });
-    await page.addStyleTag({ content: `html { font-size: ${percent}% }` });
+    await enlargeText(page, percent);
     await atEveryStop(page, async (stop) => {
       expect.soft(await page.evaluate(findBrokenText), stop).toEqual([]);
       const pinned = page

@@ -55,6 +55,10 @@ export async function openSettings(page: Page): Promise<void> {
   await press(page, "Settings", "menuitem");
 }
 
+export async function enlargeText(page: Page, percent: number): Promise<void> {
+  await page.addStyleTag({ content: `html { font-size: ${percent}% }` });
+}
+
 /** W1D1, running, with a boundary or any other of its seconds due at this time. */
 export const sessionReaching = (second: number, at: number): object => ({
   workoutId: "w01d1",

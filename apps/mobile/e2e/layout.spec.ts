@@ -1,7 +1,7 @@
 import { expect, test } from "@playwright/test";
 
 import { ALL_IDS, completionsOf } from "../test/fixtures/completions";
-import { control, prepare, press, sessionReaching } from "./browser";
+import { control, enlargeText, openSettings, prepare, press, sessionReaching } from "./browser";
 
 /** Wholly on the screen, with nothing drawn over its middle or its corners. */
 async function expectInFullView(target) {
@@ -14,6 +14,13 @@ async function expectInFullView(target) {
   };
   await expect.poll(() => target.evaluate(isOnTop), `${target} is covered`).toBe(true);
 }
+
+const fillDisk = (page) =>
+  page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new Error("The disk is full");
+    };
+  });
 
 const timerParts = (page) => [
   page.getByRole("heading").last(),
@@ -48,19 +55,75 @@ for (const [width, height] of [
     await page.goto("/");
     await page.getByRole("timer").waitFor();
     await page.clock.pauseAt(Date.now() + 10_000);
-    await page.evaluate(() => {
-      Storage.prototype.setItem = () => {
-        throw new Error("The disk is full");
-      };
-    });
+    await fillDisk(page);
     await press(page, "Skip interval");
     await page.getByRole("alert").waitFor();
-    await page.clock.runFor(100);
+    await page.clock.runFor(1000);
     for (const part of [...timerParts(page), control(page, "Undo"), page.getByRole("alert")]) {
       await expectInFullView(part);
     }
   });
 }
+
+// Skips to the first run, to the longest "Next", and to the 10K's run and its cool-down.
+for (const [workoutId, second] of [
+  ["w01d1", 10],
+  ["w01d1", 1360],
+  ["w12d3", 10],
+  ["w12d3", 310],
+]) {
+  test(`at 360×640 with 200% text, a Skip at ${second} s of ${workoutId} leaves an 80 px countdown, Skip and Undo in view`, async ({
+    page,
+  }) => {
+    await page.setViewportSize({ width: 360, height: 640 });
+    await prepare(page, { session: { ...sessionReaching(second, Date.now()), workoutId } });
+    await page.goto("/");
+    await enlargeText(page, 200);
+    await press(page, "Skip interval");
+    const countdown = page.getByRole("timer");
+    for (const part of [control(page, "Undo"), control(page, "Skip interval"), countdown]) {
+      await expectInFullView(part);
+    }
+    const size = await countdown.evaluate((text) => parseFloat(getComputedStyle(text).fontSize));
+    expect(size).toBeGreaterThanOrEqual(80);
+  });
+}
+
+test("scrolled to Day 3 at 375×667, the live card is in view, and so is a failed save", async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 375, height: 667 });
+  await prepare(page);
+  await page.goto("/");
+  await control(page, /^Day 3/).evaluate((card) => card.scrollIntoView());
+  for (const name of [/^Day 3/, "Start", "Pause", "Back"]) await press(page, name);
+  await expectInFullView(control(page, /^Return to workout/));
+
+  await fillDisk(page);
+  for (const name of [/^Return to workout/, "End", "Mark as complete"]) await press(page, name);
+  await expectInFullView(page.getByRole("dialog").getByText(/not saved yet/));
+  await press(page, "Done");
+  await control(page, /^Day 3/).evaluate((card) => card.scrollIntoView());
+  await expectInFullView(page.getByText(/not saved yet/));
+});
+
+test("in the room above a keyboard, with 200% text, the hint about capitals is in view", async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 300 });
+  await page.goto("/");
+  await enlargeText(page, 200);
+  await openSettings(page);
+  await press(page, "Reset all progress");
+  await page.getByRole("textbox").fill("reset");
+  for (const part of [
+    page.getByText(/^Use capital letters/),
+    page.getByRole("textbox"),
+    control(page, "Cancel"),
+  ]) {
+    await expectInFullView(part);
+  }
+});
 
 for (const width of [320, 360, 390, 430]) {
   test(`at ${width} px, the edge cuts a week chip, which shows that they scroll`, async ({

@@ -3,6 +3,7 @@ import { AccessibilityInfo } from "react-native";
 
 import { ALL_IDS, completionsOf } from "@/test/fixtures/completions";
 import { MINUTE, SECOND } from "@/test/launch";
+import { setScreen } from "@/test/native-views";
 import { phone } from "@/test/phone/phone";
 import {
   escapeFrom,
@@ -10,8 +11,10 @@ import {
   MENU_ITEM,
   onPhone,
   openApp,
+  scrollerOf,
   skipToTheEnd,
   startNextWorkout,
+  styleAround,
   TAB,
   tap,
   wait,
@@ -39,6 +42,7 @@ test("the 10K shows its target, and completes the programme with the true count"
   await tap("Start");
   await skipToTheEnd();
   expect(screen.getByText(/^That was your 10K/)).toBeOnTheScreen();
+  expect(screen.getByText("33 of 36 workouts done")).toBeOnTheScreen();
   expect(screen.queryByText(/keep going/)).toBeNull();
   await tap("Done");
   expect(screen.getByRole("heading", { name: "Programme complete" })).toBeOnTheScreen();
@@ -69,16 +73,16 @@ test("a screen reader resets a day through its action, which leaves a live worko
   await onPhone(() => fireEvent(day, "accessibilityAction"));
   await tap("Reset");
   expect(button("Continue: Week 1 · Day 1")).toBeOnTheScreen();
-  expect(button("Return to workout, Week 1 · Day 2")).toBeOnTheScreen();
+  expect(button(/^Return to workout, Week 1 · Day 2/)).toBeOnTheScreen();
 });
 
-test("a fresh Programme gives the weekly rhythm, and no hint about resetting", async () => {
+test("a fresh Programme gives the weekly rhythm, and no hint about repeating or resetting", async () => {
   await openApp();
   expect(screen.getByText(/^Three runs a week, with a rest day/)).toBeOnTheScreen();
-  expect(screen.queryByText(/^Long-press/)).toBeNull();
+  expect(screen.queryByText(/^Long-press|Repeating/)).toBeNull();
 });
 
-test("a completed card says when, if that is known, and brings the hint about resetting", async () => {
+test("a completed card says when, if that is known, and brings the hints about repeating and resetting", async () => {
   const { w01d1, w01d2 } = completionsOf("w01d1", "w01d2");
   const completedAt = new Date(2027, 0, 2, 23, 59).toISOString();
   phone.storage.seed({
@@ -87,10 +91,11 @@ test("a completed card says when, if that is known, and brings the hint about re
   await openApp();
   expect(button(/^Day 1.*, Done Sat 2 Jan, complete$/)).toHaveTextContent(/Done Sat 2 Jan/);
   expect(button(/^Day 2.*, Done, complete$/)).toBeOnTheScreen();
+  expect(screen.getByText(/Repeating a week is normal/)).toBeOnTheScreen();
   expect(screen.getByText(/^Long-press/)).toBeOnTheScreen();
 });
 
-test("the live card shows the interval and counts it down", async () => {
+test("the live card cannot scroll away, and counts the interval down, in its name too", async () => {
   await openApp();
   await startNextWorkout();
   await wait(5 * MINUTE + 10 * SECOND);
@@ -102,6 +107,30 @@ test("the live card shows the interval and counts it down", async () => {
   expect(button(/^Return to workout/)).toHaveTextContent(/Run 1 of 8.*0:50$/);
   await wait(51 * SECOND);
   expect(button(/^Return to workout/)).toHaveTextContent(/Walk 1 of 8.*1:29$/);
+  expect(
+    scrollerOf(button("Return to workout, Week 1 · Day 1, Walk 1 of 8, 1:29 left")),
+  ).toBeNull();
+});
+
+test.each([
+  ["a repeat", 1, /^Day 1.*, Under way, complete$/],
+  ["the next workout", 2, /^Day 2.*running, Under way$/],
+  ["a later one", 3, /^Day 3.*running, Under way$/],
+])("the day card of %s says that it is under way", async (_, day, name) => {
+  phone.storage.seed({ completions: completionsOf("w01d1") });
+  await openApp();
+  await tap(new RegExp(`^Day ${day}`));
+  await tap("Start");
+  await tap("Back");
+  expect(button(name)).toContainElement(screen.getByText("Under way"));
+});
+
+test("the room that the overview asks for beside the ring grows with the text", async () => {
+  const room = () => styleAround(screen.getByRole("heading", { name: "Week 1 of 12" })).flexBasis;
+  await openApp();
+  const usual = room();
+  await onPhone(() => setScreen({ width: 375, height: 667, fontScale: 2 }));
+  expect(room() / usual).toBe(2);
 });
 
 test("resetting a week by its chip shows that week", async () => {
@@ -137,6 +166,20 @@ test("a failed save shows its toast over the summary, and the Programme says so 
   expect(screen.queryByText(/not saved yet/)).toBeNull();
 });
 
+test("after a finish in the pocket on a full disk, the summary and the Programme keep a notice in view", async () => {
+  await openApp();
+  await startNextWorkout();
+  await wait(SECOND);
+  phone.storage.fillUp();
+  await onPhone(phone.lock);
+  await wait(31 * MINUTE);
+  await onPhone(phone.unlock);
+  await wait(10 * SECOND);
+  expect(scrollerOf(screen.getByText(/not saved yet/))).toBeNull();
+  await tap("Done");
+  expect(scrollerOf(screen.getByText(/not saved yet/))).toBeNull();
+});
+
 test("damage is told of even if a failed save follows, and a screen reader hears both", async () => {
   AccessibilityInfo.announceForAccessibility.mockClear();
   const messages = ["Some saved data could not be read", "Couldn't save progress"];
@@ -162,4 +205,14 @@ test.each([
   phone.storage.recover();
   await tap("Try again");
   expect(button("Continue: Week 1 · Day 2")).toBeOnTheScreen();
+});
+
+test("while a read hangs again, the screen says that it is trying", async () => {
+  phone.storage.faultOf = () => "never answers";
+  await openApp();
+  await tap("Try again");
+  await wait(7 * SECOND);
+  expect(screen.getByRole("alert")).toHaveTextContent("Trying again…");
+  await wait(2 * SECOND);
+  expect(button("Try again")).toBeOnTheScreen();
 });

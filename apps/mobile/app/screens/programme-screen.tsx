@@ -7,10 +7,10 @@ import { Button } from "@/src/components/button";
 import { Menu } from "@/src/components/menu";
 import { useOverlay } from "@/src/components/overlay";
 import { Footer, Screen } from "@/src/components/screen";
+import { UnsavedNotice } from "@/src/components/unsaved-notice";
 import { AdArea } from "@/src/features/ads/ad-area";
 import { LiveWorkoutCard } from "@/src/features/programme/components/live-workout-card";
 import { Overview } from "@/src/features/programme/components/overview";
-import { UnsavedNotice } from "@/src/features/programme/components/unsaved-notice";
 import { WeekChips } from "@/src/features/programme/components/week-chips";
 import { WeekDays } from "@/src/features/programme/components/week-days";
 import { useTrainerState } from "@/src/store/trainer-context";
@@ -37,6 +37,12 @@ export function ProgrammeScreen({ navigation, route }: ScreenProps<"Programme">)
   return (
     <Screen
       appBar={<AppBar title="Couch 10K" onMore={openMenu} />}
+      header={
+        <>
+          <UnsavedNotice />
+          <LiveWorkoutCard />
+        </>
+      }
       footer={
         <>
           <Footer>
@@ -50,9 +56,7 @@ export function ProgrammeScreen({ navigation, route }: ScreenProps<"Programme">)
         </>
       }
     >
-      <UnsavedNotice />
       <View className="gap-4 py-4">
-        <LiveWorkoutCard />
         <Overview />
         <WeekChips selectedWeek={week} onSelect={(next) => navigation.setParams({ week: next })} />
         <WeekDays week={week} onOpen={open} />

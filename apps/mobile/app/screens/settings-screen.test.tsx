@@ -8,6 +8,7 @@ import {
   onPhone,
   openApp,
   openSettings,
+  scrollerOf,
   startNextWorkout,
   tap,
   type,
@@ -53,12 +54,13 @@ test("Reset all removes a live workout and its cues", async () => {
   expect(phone.leftovers).toEqual([]);
 });
 
-test("typing reset in small letters brings a hint about capitals", async () => {
+test("typing reset in small letters brings a hint about capitals, which cannot scroll away", async () => {
   await openApp();
   await openSettings();
   await tap("Reset all progress");
   await type("Type RESET to confirm", "Reset ");
   expect(screen.getByRole("alert")).toHaveTextContent("Use capital letters: RESET");
+  expect(scrollerOf(screen.getByRole("alert"))).toBeNull();
   expect(screen.getByRole("button", { name: "Reset" })).toBeDisabled();
   await type("Type RESET to confirm", "RESET");
   expect(screen.queryByRole("alert")).toBeNull();

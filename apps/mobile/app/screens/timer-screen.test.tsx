@@ -102,7 +102,7 @@ test("Android's Back, or VoiceOver's scrub, closes a dialog first", async () => 
 });
 
 test.each([
-  ["the live workout card", () => tap("Return to workout, Week 1 · Day 1")],
+  ["the live workout card", () => tap(/^Return to workout, Week 1 · Day 1/)],
   ["its own Detail", () => tap(/^Continue/).then(() => tap("Return to workout"))],
   ["a return to the app", () => onPhone(phone.lock).then(() => onPhone(phone.unlock))],
   ["a tap on a notification", () => onPhone(() => phone.tapNotification())],

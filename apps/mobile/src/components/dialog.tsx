@@ -1,8 +1,9 @@
 import { type ReactElement, useState } from "react";
-import { TextInput, View } from "react-native";
+import { View } from "react-native";
 
 import { AppText } from "./app-text";
 import { Button, type ButtonProps } from "./button";
+import { ConfirmField } from "./confirm-field";
 import { Panel, useOverlay } from "./overlay";
 
 interface Question {
@@ -18,13 +19,10 @@ function Dialog({ title, hint, answers, mustType }: Question): ReactElement {
   const show = useOverlay();
   const [typed, setTyped] = useState("");
   const close = (): void => show(null);
-  const fieldLabel = `Type ${mustType} to confirm`;
-  const word = typed.trim();
-  const lacksCapitals = word !== mustType && word.toUpperCase() === mustType;
 
   const buttons = (
     <View
-      className={`p-4 ${answers.length > 1 ? "flex-col-reverse items-end" : "flex-row flex-wrap justify-end"}`}
+      className={`px-2 py-3 ${answers.length > 1 ? "flex-col-reverse items-end" : "flex-row flex-wrap justify-end"}`}
     >
       <Button label="Cancel" kind="text" onPress={close} />
       {answers.map(({ label, onPress, kind = "danger" }) => (
@@ -32,7 +30,7 @@ function Dialog({ title, hint, answers, mustType }: Question): ReactElement {
           key={label}
           label={label}
           kind={kind}
-          disabled={mustType !== undefined && word !== mustType}
+          disabled={mustType !== undefined && typed.trim() !== mustType}
           onPress={() => {
             close();
             onPress();
@@ -46,33 +44,18 @@ function Dialog({ title, hint, answers, mustType }: Question): ReactElement {
     <Panel
       place={mustType ? "top" : "centre"}
       onPressOutside={mustType ? undefined : close}
-      footer={buttons}
+      footer={
+        <>
+          {mustType && <ConfirmField word={mustType} typed={typed} onChange={setTyped} />}
+          {buttons}
+        </>
+      }
     >
       <View className="gap-3 px-6 pt-6">
         <AppText role="heading" variant="title">
           {title}
         </AppText>
         <AppText color="muted">{hint}</AppText>
-        {mustType && (
-          <View className="gap-1">
-            <AppText variant="hint">{fieldLabel}</AppText>
-            <TextInput
-              aria-label={fieldLabel}
-              autoFocus
-              autoCapitalize="characters"
-              autoCorrect={false}
-              maxFontSizeMultiplier={2}
-              value={typed}
-              onChangeText={setTyped}
-              className="min-h-12 rounded-xl border border-muted px-4 font-regular text-base text-ink"
-            />
-            {lacksCapitals && (
-              <AppText role="alert" variant="hint" color="danger">
-                Use capital letters: {mustType}
-              </AppText>
-            )}
-          </View>
-        )}
       </View>
     </Panel>
   );

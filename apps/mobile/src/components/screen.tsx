@@ -6,12 +6,14 @@ import { ScreenToast } from "./toast";
 
 interface ScreenProps {
   appBar: ReactElement;
+  /** Stays in view under the app bar. */
+  header?: ReactNode;
   children: ReactNode;
   /** Stays within the thumb's reach while the rest scrolls. */
   footer?: ReactNode;
 }
 
-export function Screen({ appBar, children, footer }: ScreenProps): ReactElement {
+export function Screen({ appBar, header, children, footer }: ScreenProps): ReactElement {
   return (
     <View
       role="main"
@@ -19,6 +21,7 @@ export function Screen({ appBar, children, footer }: ScreenProps): ReactElement 
       style={{ paddingBottom: useSafeAreaInsets().bottom }}
     >
       {appBar}
+      {header}
       <ScrollView tabIndex={0} contentContainerClassName="grow">
         {children}
       </ScrollView>

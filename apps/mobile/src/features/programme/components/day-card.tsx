@@ -3,6 +3,7 @@ import {
   describeDurations,
   EVENT_NAME,
   type PlanWorkout,
+  UNDER_WAY,
   workoutAt,
 } from "@couch-10k/plan";
 import type { ReactElement } from "react";
@@ -12,6 +13,7 @@ import { AppText } from "@/src/components/app-text";
 import { Icon } from "@/src/components/icon";
 import { LongPressable } from "@/src/components/long-pressable";
 import { SegmentedBar } from "@/src/components/segmented-bar";
+import { liveWorkoutId } from "@/src/store/state";
 import { useTrainerState } from "@/src/store/trainer-context";
 
 import { useResetAction } from "../use-reset-action";
@@ -24,10 +26,12 @@ interface DayCardProps {
 export function DayCard({ workout, onOpen }: DayCardProps): ReactElement {
   const completion = useTrainerState((state) => state.completions[workout.id]);
   const isNext = useTrainerState((state) => workoutAt(state.progress) === workout) && !completion;
+  const isUnderWay = useTrainerState((state) => liveWorkoutId(state) === workout.id);
   const reset = useResetAction([workout], `Reset Week ${workout.week} Day ${workout.day}`);
   const title = `Day ${workout.day}${workout.isEvent ? ` · ${EVENT_NAME}` : ""}`;
   const durations = describeDurations(workout);
-  const status = completion ? describeCompletion(completion) : isNext && "Up next";
+  const statusAtRest = completion ? describeCompletion(completion) : isNext && "Up next";
+  const status = isUnderWay ? UNDER_WAY : statusAtRest;
   return (
     <LongPressable
       label={[title, durations, status, completion && "complete"].filter(Boolean).join(", ")}
@@ -40,7 +44,7 @@ export function DayCard({ workout, onOpen }: DayCardProps): ReactElement {
           <View className="flex-row flex-wrap items-center gap-x-2">
             <AppText variant="label">{title}</AppText>
             {status && (
-              <AppText variant="tag" color={completion ? "done" : "primary"}>
+              <AppText variant="tag" color={completion || isUnderWay ? "done" : "primary"}>
                 {status}
               </AppText>
             )}

@@ -4,7 +4,7 @@ import { useIsFocused } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { AppText } from "@/src/components/app-text";
+import { AppText, CompactText } from "@/src/components/app-text";
 import { Icon } from "@/src/components/icon";
 import { Touchable } from "@/src/components/touchable";
 import { liveWorkoutId } from "@/src/store/state";
@@ -24,12 +24,11 @@ function LiveCard({ workout }: { workout: PlanWorkout }): ReactElement {
   const name = countedName(workout, interval);
   return (
     <Touchable
-      label={`Return to workout, ${title}`}
-      accessibilityHint={name}
+      label={`Return to workout, ${title}, ${name}${countdown ? `, ${countdown} left` : ""}`}
       onPress={openTimer}
-      className="mx-4 flex-row flex-wrap items-center gap-x-3 rounded-2xl border-2 border-done bg-done-tint p-4"
+      className="mx-4 my-2 flex-row items-center gap-2 rounded-2xl border-2 border-done bg-done-tint px-4 py-2"
     >
-      <View className="max-w-full grow basis-[8rem] gap-0.5">
+      <View className="flex-1 gap-0.5">
         <AppText variant="tag" color="done">
           Return to workout
         </AppText>
@@ -48,5 +47,10 @@ function LiveCard({ workout }: { workout: PlanWorkout }): ReactElement {
 
 export function LiveWorkoutCard(): ReactElement | null {
   const liveId = useTrainerState(liveWorkoutId);
-  return liveId ? <LiveCard workout={workoutById(liveId)} /> : null;
+  if (!liveId) return null;
+  return (
+    <CompactText>
+      <LiveCard workout={workoutById(liveId)} />
+    </CompactText>
+  );
 }

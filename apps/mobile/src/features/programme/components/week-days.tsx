@@ -1,4 +1,4 @@
-import { percentComplete, type PlanWorkout, workoutsOfWeek } from "@couch-10k/plan";
+import { percentComplete, type PlanWorkout, REPEAT_ADVICE, workoutsOfWeek } from "@couch-10k/plan";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
@@ -16,7 +16,7 @@ interface WeekDaysProps {
 export function WeekDays({ week, onOpen }: WeekDaysProps): ReactElement {
   const workouts = workoutsOfWeek(week);
   const percent = useTrainerState((state) => percentComplete(workouts, state.completions));
-  const canReset = useTrainerState((state) => Object.keys(state.completions).length > 0);
+  const isAnyDone = useTrainerState((state) => Object.keys(state.completions).length > 0);
   return (
     <View className="gap-2 px-4">
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-4">
@@ -27,10 +27,15 @@ export function WeekDays({ week, onOpen }: WeekDaysProps): ReactElement {
           {percent}% complete
         </AppText>
       </View>
+      {isAnyDone && (
+        <AppText variant="hint" className="-mt-1">
+          {REPEAT_ADVICE}
+        </AppText>
+      )}
       {workouts.map((workout) => (
         <DayCard key={workout.id} workout={workout} onOpen={onOpen} />
       ))}
-      {canReset && (
+      {isAnyDone && (
         <AppText variant="hint">Long-press a completed day or week to reset it.</AppText>
       )}
       <TouchShield key={week} />

@@ -7,6 +7,7 @@ import {
   type PlanWorkout,
   runningSeconds,
   totalSeconds,
+  UNDER_WAY,
 } from "@couch-10k/plan";
 import type { ReactElement } from "react";
 import { View } from "react-native";
@@ -21,7 +22,7 @@ import { useTrainerState } from "@/src/store/trainer-context";
 function Status({ workout }: { workout: PlanWorkout }): ReactElement | null {
   const isUnderWay = useTrainerState((state) => liveWorkoutId(state) === workout.id);
   const completion = useTrainerState((state) => state.completions[workout.id]);
-  const status = isUnderWay ? "Under way" : completion && describeCompletion(completion);
+  const status = isUnderWay ? UNDER_WAY : completion && describeCompletion(completion);
   if (!status) return null;
   return (
     <View className="flex-row items-center gap-1">

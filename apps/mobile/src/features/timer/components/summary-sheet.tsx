@@ -1,4 +1,5 @@
 import {
+  describeCount,
   formatDuration,
   isProgrammeComplete,
   percentComplete,
@@ -16,6 +17,7 @@ import { Button } from "@/src/components/button";
 import { Icon } from "@/src/components/icon";
 import { type Overlay, Panel } from "@/src/components/overlay";
 import { Stat } from "@/src/components/stat";
+import { UnsavedNotice } from "@/src/components/unsaved-notice";
 import { useActions, useTrainerState } from "@/src/store/trainer-context";
 
 const TITLE = "Workout complete";
@@ -32,7 +34,12 @@ function SummarySheet(): ReactElement | null {
   return (
     <Panel
       place="bottom"
-      footer={<Button label="Done" size="large" onPress={closeSummary} className="m-6 mt-4" />}
+      footer={
+        <View className="gap-4 pb-6 pt-4">
+          <UnsavedNotice />
+          <Button label="Done" size="large" onPress={closeSummary} className="mx-6" />
+        </View>
+      }
     >
       <View className="gap-4 px-6 pt-6">
         <Icon name={workout.isEvent ? "emoji-events" : "check-circle"} color="done" size={48} />
@@ -48,11 +55,14 @@ function SummarySheet(): ReactElement | null {
           <Stat label="Duration" value={formatDuration(spentSec)} />
           <Stat label="Overall" value={`${percentComplete(PLAN, completions)}%`} />
         </View>
-        <AppText variant="label">
-          {isProgrammeComplete(progress, completions)
-            ? "Programme complete"
-            : `Up next: ${workoutTitle(workoutAt(progress))}`}
-        </AppText>
+        {isProgrammeComplete(progress, completions) ? (
+          <View>
+            <AppText variant="label">Programme complete</AppText>
+            <AppText variant="hint">{describeCount(completions)}</AppText>
+          </View>
+        ) : (
+          <AppText variant="label">Up next: {workoutTitle(workoutAt(progress))}</AppText>
+        )}
       </View>
     </Panel>
   );

@@ -1,15 +1,19 @@
 import type { ReactElement } from "react";
 
-import { Notice } from "@/src/components/notice";
 import { useTrainerState } from "@/src/store/trainer-context";
+
+import { CompactText } from "./app-text";
+import { Notice } from "./notice";
 
 export function UnsavedNotice(): ReactElement | null {
   const isUnsaved = useTrainerState((state) => state.saving === "failed");
   if (!isUnsaved) return null;
   return (
-    <Notice
-      icon="sync-problem"
-      text="Your latest changes are not saved yet. The app keeps trying; freeing some storage may help."
-    />
+    <CompactText>
+      <Notice
+        icon="sync-problem"
+        text="Your changes are not saved yet. Freeing some storage may help."
+      />
+    </CompactText>
   );
 }
