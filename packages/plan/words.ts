@@ -48,7 +48,8 @@ export function describeMainBlock({ intervals }: PlanWorkout): string {
 }
 
 export const SCHEDULE_ADVICE = "Three runs a week, with a rest day between them.";
-export const REPEAT_ADVICE = "Too hard, or been away? Repeating a week is normal.";
+export const REPEAT_ADVICE =
+  "Repeating a week is normal, if it felt too hard or you have been away.";
 export const PACE_ADVICE = "Run slowly enough to talk, and stop if it hurts.";
 export const LOCK_ADVICE = "You can lock your phone now";
 

@@ -263,6 +263,11 @@ describe("with large text", () => {
     expect(largestScale(growingText())).toBe(2);
   });
 
+  test("Next keeps room for its words, whatever Skip takes", async () => {
+    await runFor(0);
+    expect(styleAround(screen.getByText("Next: Run 1:00")).minWidth).toBeGreaterThan(120);
+  });
+
   test.each([
     [320, 568],
     [360, 640],

@@ -26,21 +26,21 @@ function LiveCard({ workout }: { workout: PlanWorkout }): ReactElement {
     <Touchable
       label={`Return to workout, ${title}, ${name}${countdown ? `, ${countdown} left` : ""}`}
       onPress={openTimer}
-      className="mx-4 my-2 flex-row items-center gap-2 rounded-2xl border-2 border-done bg-done-tint px-4 py-2"
+      className="mx-4 my-2 rounded-2xl border-2 border-done bg-done-tint px-4 py-2"
     >
-      <View className="flex-1 gap-0.5">
-        <AppText variant="tag" color="done">
-          Return to workout
-        </AppText>
-        <AppText variant="label">{name}</AppText>
-        <AppText variant="hint">{title}</AppText>
-      </View>
+      <AppText variant="tag" color="done">
+        Return to workout
+      </AppText>
       <View className="flex-row items-center gap-1">
+        <AppText variant="label" className="flex-1">
+          {name}
+        </AppText>
         <Icon name={isPaused ? "pause-circle" : "timer"} color="done" />
         <AppText variant="headline" tabular>
           {countdown}
         </AppText>
       </View>
+      <AppText variant="hint">{title}</AppText>
     </Touchable>
   );
 }

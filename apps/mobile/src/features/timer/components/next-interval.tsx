@@ -6,6 +6,9 @@ import { AppText } from "@/src/components/app-text";
 import { Button } from "@/src/components/button";
 import { useActions } from "@/src/store/trainer-context";
 
+/** Of "Event 70:00", in compact text at its largest. With less room, the button goes below. */
+const WIDEST_WORD = 124;
+
 interface NextIntervalProps {
   workout: PlanWorkout;
   currentIndex: number;
@@ -16,11 +19,16 @@ export function NextInterval({ workout, currentIndex }: NextIntervalProps): Reac
   const { skip } = useActions();
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-1 px-4 pb-2">
-      {/* Room for "Event 70:00" in compact text at its largest. */}
-      <AppText variant="label" className="grow basis-[120px]">
+      <AppText variant="label" style={{ flex: 1, minWidth: WIDEST_WORD }}>
         {describeNext(workout, workout.intervals[currentIndex + 1])}
       </AppText>
-      <Button label="Skip interval" icon="skip-next" kind="tonal" onPress={skip} />
+      <Button
+        label="Skip interval"
+        icon="skip-next"
+        kind="tonal"
+        onPress={skip}
+        className="self-end"
+      />
     </View>
   );
 }
