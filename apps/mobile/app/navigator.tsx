@@ -5,7 +5,7 @@ import {
   useNavigationContainerRef,
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { memo, type ReactElement, useEffect, useState } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 
 import type { ScreenRequest } from "@/src/store/events";
 import { useTrainer } from "@/src/store/trainer-context";
@@ -20,7 +20,7 @@ import { WorkoutDetailScreen } from "./screens/workout-detail-screen";
 
 const Stack = createNativeStackNavigator<Routes>();
 
-export const Navigator = memo(function Navigator(): ReactElement {
+export function Navigator(): ReactElement {
   const { state, events } = useTrainer();
   const navigation = useNavigationContainerRef<Routes>();
   const colors = useColors();
@@ -75,4 +75,4 @@ export const Navigator = memo(function Navigator(): ReactElement {
       </Stack.Navigator>
     </NavigationContainer>
   );
-});
+}

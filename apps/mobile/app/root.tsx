@@ -4,10 +4,14 @@ import { type ReactElement, useEffect, useState } from "react";
 import { ErrorBoundary, type FallbackProps } from "react-error-boundary";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import { useStore } from "zustand";
 
 import { causeOf, logFailure } from "@/src/lib/log";
-import { type Trainer, TrainerContext } from "@/src/store/trainer-context";
+import {
+  type Trainer,
+  TrainerContext,
+  useTrainer,
+  useTrainerState,
+} from "@/src/store/trainer-context";
 import { ColorsProvider } from "@/src/theme/colors";
 
 import { FailureScreen } from "./failure-screen";
@@ -24,43 +28,49 @@ function CrashScreen({ error, resetErrorBoundary }: FallbackProps): ReactElement
   );
 }
 
-export function Root({ trainer }: { trainer: Trainer }): ReactElement | null {
-  const latest = useStore(trainer.state, (state) => state.loading);
+function WhenLoaded({ children }: { children: ReactElement }): ReactElement | null {
+  const { load } = useTrainer();
+  const latest = useTrainerState((state) => state.loading);
   // The splash screen does not come back, so a failure stays on show while it is tried again.
-  const [loading, setLoading] = useState(latest);
-  if (latest !== loading && latest.status !== "pending") setLoading(latest);
-  const isWaiting = loading.status === "pending";
+  const [shown, setShown] = useState(latest);
+  if (latest !== shown && latest.status !== "pending") setShown(latest);
+  const isWaiting = shown.status === "pending";
 
-  useEffect(() => () => trainer.events.emit("unmount"), [trainer]);
   useEffect(() => {
     if (!isWaiting) hideSplashScreen();
   }, [isWaiting]);
 
-  if (isWaiting) return null;
+  if (shown.status !== "failed") return isWaiting ? null : children;
+  return (
+    <FailureScreen
+      title="Couldn't read your progress"
+      hint="Nothing has been changed or deleted."
+      cause={shown.cause}
+      isRetrying={latest.status === "pending"}
+      onRetry={() => void load()}
+    />
+  );
+}
+
+/** Only the screens wait for storage and the fonts. All that they stand on loads meanwhile. */
+export function Root({ trainer }: { trainer: Trainer }): ReactElement {
+  useEffect(() => () => trainer.events.emit("unmount"), [trainer]);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <TrainerContext value={trainer}>
           <StatusBar style="auto" />
           <ColorsProvider>
-            <ErrorBoundary
-              FallbackComponent={CrashScreen}
-              onError={(error, { componentStack }) =>
-                logFailure("show a screen", causeOf(error) + componentStack)
-              }
-            >
-              {loading.status === "failed" ? (
-                <FailureScreen
-                  title="Couldn't read your progress"
-                  hint="Nothing has been changed or deleted."
-                  cause={loading.cause}
-                  isRetrying={latest.status === "pending"}
-                  onRetry={() => void trainer.load()}
-                />
-              ) : (
+            <WhenLoaded>
+              <ErrorBoundary
+                FallbackComponent={CrashScreen}
+                onError={(error, { componentStack }) =>
+                  logFailure("show a screen", causeOf(error) + componentStack)
+                }
+              >
                 <Navigator />
-              )}
-            </ErrorBoundary>
+              </ErrorBoundary>
+            </WhenLoaded>
           </ColorsProvider>
         </TrainerContext>
       </SafeAreaProvider>

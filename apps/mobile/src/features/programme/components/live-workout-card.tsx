@@ -1,7 +1,7 @@
 import { formatDuration, type PlanWorkout, workoutById, workoutTitle } from "@couch-10k/plan";
 import { countedName } from "@couch-10k/timer";
 import { useIsFocused } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { type ReactElement, useDeferredValue } from "react";
 import { View } from "react-native";
 
 import { AppText, CompactText } from "@/src/components/app-text";
@@ -46,7 +46,8 @@ function LiveCard({ workout }: { workout: PlanWorkout }): ReactElement {
 }
 
 export function LiveWorkoutCard(): ReactElement | null {
-  const liveId = useTrainerState(liveWorkoutId);
+  // At Start this is under the Timer, which is drawn first.
+  const liveId = useDeferredValue(useTrainerState(liveWorkoutId));
   if (!liveId) return null;
   return (
     <CompactText>
