@@ -6,9 +6,11 @@ import { MINUTE, SECOND } from "@/test/launch";
 import { phone } from "@/test/phone/phone";
 import {
   longPress,
+  markComplete,
   onPhone,
   openApp,
   openSettings,
+  pocketFor,
   skipToTheEnd,
   startNextWorkout,
   styleAround,
@@ -90,9 +92,7 @@ test("5. A 60 s pause leaves the remaining time unchanged and fires no notificat
   await wait(4.5 * MINUTE);
   await tap("Pause");
   expect(screen.getByText("Paused")).toBeOnTheScreen();
-  await onPhone(phone.lock);
-  await wait(MINUTE);
-  await onPhone(phone.unlock);
+  await pocketFor(MINUTE);
   await tap("Resume");
   expect(screen.getByText("Remaining 25:30")).toBeOnTheScreen();
   expect(phone.noticed("notification")).toEqual([]);
@@ -116,7 +116,7 @@ test("7. Completing W1D1 to D3 ticks the W1 chip and shows 100%", async () => {
   await openApp();
   for (const percent of [33, 66, 100]) {
     await startNextWorkout();
-    await skipToTheEnd();
+    await markComplete();
     await tap("Done");
     expect(screen.getByText(`${percent}% complete`)).toBeOnTheScreen();
   }

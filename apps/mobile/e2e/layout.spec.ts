@@ -140,6 +140,15 @@ for (const width of [320, 360, 390, 430]) {
   });
 }
 
+test("a third of the way through, the line under the bar is a third as long", async ({ page }) => {
+  await prepare(page, { session: sessionReaching(600, Date.now()) });
+  await page.goto("/");
+  const share = await page
+    .getByRole("img", { name: /^Segment/ })
+    .evaluate((bar) => bar.nextElementSibling.clientWidth / bar.clientWidth);
+  expect(share).toBeCloseTo(1 / 3, 1);
+});
+
 test("with 35 of 36 done, the ring has a gap", async ({ page }) => {
   await prepare(page, { completions: completionsOf(...ALL_IDS.slice(0, 35)) });
   await page.goto("/");

@@ -25,6 +25,13 @@ export const onPhone = async (action: () => unknown): Promise<void> =>
 
 export const wait = (ms: number): Promise<void> => act(() => phone.pass(ms));
 
+/** Quicker than `wait` for a long time, since nothing renders in the background. */
+export async function pocketFor(ms: number): Promise<void> {
+  await onPhone(phone.lock);
+  await wait(ms);
+  await onPhone(phone.unlock);
+}
+
 export async function showScreens(trainer: Trainer): Promise<void> {
   render(<Root trainer={trainer} />);
   await wait(0);
@@ -69,6 +76,11 @@ export async function skipToTheEnd(): Promise<void> {
     await wait(500);
     await tap("Skip interval");
   }
+}
+
+export async function markComplete(): Promise<void> {
+  await tap("End");
+  await tap("Mark as complete");
 }
 
 /** Android's Back button, or VoiceOver's scrub, made while this element has the focus. */

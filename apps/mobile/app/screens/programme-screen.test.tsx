@@ -8,9 +8,11 @@ import { phone } from "@/test/phone/phone";
 import {
   escapeFrom,
   longPress,
+  markComplete,
   MENU_ITEM,
   onPhone,
   openApp,
+  pocketFor,
   scrollerOf,
   skipToTheEnd,
   startNextWorkout,
@@ -98,7 +100,8 @@ test("a completed card says when, if that is known, and brings the hints about r
 test("the live card cannot scroll away, and counts the interval down, in its name too", async () => {
   await openApp();
   await startNextWorkout();
-  await wait(5 * MINUTE + 10 * SECOND);
+  await wait(10 * SECOND);
+  await pocketFor(5 * MINUTE);
   // A swipe back shows it before it is in front, so it must hold no wrong time.
   expect(
     screen.getByLabelText(/^Return to workout/, { includeHiddenElements: true }),
@@ -154,8 +157,7 @@ test("a failed save shows its toast over the summary, and the Programme says so 
   await openApp();
   await startNextWorkout();
   phone.storage.fillUp();
-  await tap("End");
-  await tap("Mark as complete");
+  await markComplete();
   expect(screen.getByRole("alert")).toHaveTextContent("Couldn't save progress");
   await tap("Done");
   await wait(MINUTE);
@@ -171,9 +173,7 @@ test("after a finish in the pocket on a full disk, the summary and the Programme
   await startNextWorkout();
   await wait(SECOND);
   phone.storage.fillUp();
-  await onPhone(phone.lock);
-  await wait(31 * MINUTE);
-  await onPhone(phone.unlock);
+  await pocketFor(31 * MINUTE);
   await wait(10 * SECOND);
   expect(scrollerOf(screen.getByText(/not saved yet/))).toBeNull();
   await tap("Done");

@@ -10,6 +10,7 @@ import {
   escapeFrom,
   onPhone,
   openApp,
+  pocketFor,
   scrollerOf,
   showScreens,
   startNextWorkout,
@@ -85,7 +86,8 @@ test.each([
 });
 
 test("the End dialog gives way to the summary when time runs out", async () => {
-  await runFor(30 * MINUTE - SECOND);
+  await runFor(SECOND);
+  await pocketFor(30 * MINUTE - 2 * SECOND);
   await tap("End");
   await wait(SECOND);
   expect(heading("Workout complete")).toBeOnTheScreen();
@@ -107,13 +109,13 @@ test.each([
   ["a return to the app", () => onPhone(phone.lock).then(() => onPhone(phone.unlock))],
   ["a tap on a notification", () => onPhone(() => phone.tapNotification())],
 ])("leaving keeps the workout running, and %s leads back", async (_, goBack) => {
-  await runFor(MINUTE);
+  await runFor(10 * SECOND);
   expect(phone.keepAwakeCount).toBe(1);
   await tap("Back");
   expect([countdown(), phone.keepAwakeCount]).toEqual([null, 0]);
-  await wait(MINUTE);
+  await wait(10 * SECOND);
   await goBack();
-  expect(countdown()).toHaveTextContent("3:00");
+  expect(countdown()).toHaveTextContent("4:40");
   expect(phone.noticed("tone")).toEqual(["walk"]);
 });
 
@@ -133,7 +135,8 @@ test("starting another workout asks before it discards the running one", async (
 });
 
 test("remounting in mid-run keeps the time and repeats no cue", async () => {
-  const trainer = await runFor(5 * MINUTE - SECOND);
+  const trainer = await runFor(SECOND);
+  await pocketFor(5 * MINUTE - 2 * SECOND);
   screen.unmount();
   await wait(2 * SECOND);
   await showScreens(trainer);
@@ -177,7 +180,8 @@ test("the banner shows while scheduling fails or permission is gone, and the wor
 
 test("a screen reader hears each change of interval and no ticks", async () => {
   AccessibilityInfo.announceForAccessibility.mockClear();
-  await runFor(5 * MINUTE);
+  await runFor(15 * SECOND);
+  await pocketFor(4.5 * MINUTE);
   await wait(30 * SECOND);
   expect(AccessibilityInfo.announceForAccessibility.mock.calls.flat()).toEqual([
     "Warm-up walk 5:00",
@@ -186,7 +190,8 @@ test("a screen reader hears each change of interval and no ticks", async () => {
 });
 
 test("the Timer counts the runs, and the current segment is in full colour from its start", async () => {
-  await runFor(7.5 * MINUTE);
+  await runFor(SECOND);
+  await pocketFor(7.5 * MINUTE - SECOND);
   expect(screen.getByText("Run 2 of 8")).toBeOnTheScreen();
   const segments = screen.getByRole("img", { name: "Segment 4 of 18" }).findAllByType("RNSVGRect");
   expect(segments.map(({ props }) => props.fillOpacity < 1)).toEqual(
