@@ -5,7 +5,10 @@ import { SafeAreaView } from "react-native-safe-area-context";
 import { AppText } from "@/src/components/app-text";
 import { Button } from "@/src/components/button";
 import { Card } from "@/src/components/card";
+import { useAnnouncement } from "@/src/lib/use-announcement";
 import { useColors } from "@/src/theme/colors";
+
+const RETRYING = "Trying again…";
 
 interface FailureScreenProps {
   title: string;
@@ -19,6 +22,7 @@ interface FailureScreenProps {
 export function FailureScreen(props: FailureScreenProps): ReactElement {
   const { title, hint, cause, onRetry, isRetrying } = props;
   const colors = useColors();
+  useAnnouncement(isRetrying ? RETRYING : undefined);
   return (
     <SafeAreaView style={{ flex: 1, backgroundColor: colors.page }}>
       <ScrollView role="main" contentContainerClassName="grow justify-center p-4">
@@ -28,7 +32,7 @@ export function FailureScreen(props: FailureScreenProps): ReactElement {
             <View className="min-h-12 flex-row items-center justify-center gap-3">
               <ActivityIndicator aria-hidden color={colors.primary} />
               <AppText role="alert" variant="label">
-                Trying again…
+                {RETRYING}
               </AppText>
             </View>
           ) : (

@@ -213,6 +213,7 @@ test("while a read hangs again, the screen says that it is trying", async () => 
   await tap("Try again");
   await wait(7 * SECOND);
   expect(screen.getByRole("alert")).toHaveTextContent("Trying again…");
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith("Trying again…");
   await wait(2 * SECOND);
   expect(button("Try again")).toBeOnTheScreen();
 });
