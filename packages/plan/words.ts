@@ -27,19 +27,17 @@ export const intervalName = (workout: PlanWorkout, interval: Interval): string =
 export const describeInterval = (workout: PlanWorkout, interval: Interval): string =>
   `${intervalName(workout, interval)} ${formatDuration(interval.seconds)}`;
 
-/** Joined by a space at which no line breaks. */
-const withDuration = (name: string, seconds: number): string =>
-  `${name}\u00A0${formatDuration(seconds)}`;
-
-export const describeNext = (workout: PlanWorkout, next: Interval | undefined): string =>
-  `Next: ${next ? withDuration(intervalName(workout, next), next.seconds) : "Finish"}`;
+/** So that no line breaks in "Day 2" or "walk 2:30". */
+export const bindNumbers = (text: string): string => text.replace(/ (?=\d)/g, "\u00A0");
 
 export const describeDurations = (workout: PlanWorkout): string =>
   `${formatDuration(totalSeconds(workout))} total · ${runningSeconds(workout) / 60} min running`;
 
 /** What lies between the warm-up and the cool-down, in a line: "8 × run 1:00, walk 1:30". */
 export function describeMainBlock({ intervals }: PlanWorkout): string {
-  const parts = intervals.slice(1, -1).map(({ kind, seconds }) => withDuration(kind, seconds));
+  const parts = intervals
+    .slice(1, -1)
+    .map(({ kind, seconds }) => bindNumbers(`${kind} ${formatDuration(seconds)}`));
   const repeatsEvery = (length: number): boolean =>
     parts.length % length === 0 && parts.every((part, index) => part === parts[index % length]);
   const length = 1 + parts.findIndex((_, index) => repeatsEvery(index + 1));

@@ -128,6 +128,11 @@ test.each([
   expect(button(name)).toContainElement(screen.getByText("Under way"));
 });
 
+test("no line of Continue can break between Day and its number", async () => {
+  await openApp();
+  expect(screen.getByText(/^Continue/).children.join("")).toMatch(/Day\u00A01$/);
+});
+
 test("the room that the overview asks for beside the ring grows with the text", async () => {
   const room = () => styleAround(screen.getByRole("heading", { name: "Week 1 of 12" })).flexBasis;
   await openApp();

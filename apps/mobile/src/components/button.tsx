@@ -1,3 +1,4 @@
+import { bindNumbers } from "@couch-10k/plan";
 import type { ReactElement } from "react";
 
 import type { ColorToken } from "@/src/theme/colors";
@@ -49,7 +50,7 @@ export function Button(props: ButtonProps): ReactElement {
     >
       {icon && <Icon name={icon} color={color} size={iconSize} />}
       <AppText variant={text} color={color} className="text-center">
-        {label}
+        {bindNumbers(label)}
       </AppText>
     </Touchable>
   );

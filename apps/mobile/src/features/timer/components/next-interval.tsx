@@ -1,4 +1,4 @@
-import { describeNext, type PlanWorkout } from "@couch-10k/plan";
+import { bindNumbers, describeInterval, type PlanWorkout } from "@couch-10k/plan";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
@@ -17,10 +17,11 @@ interface NextIntervalProps {
 /** What comes next, and the button that goes there. */
 export function NextInterval({ workout, currentIndex }: NextIntervalProps): ReactElement {
   const { skip } = useActions();
+  const next = workout.intervals[currentIndex + 1];
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-1 px-4 pb-2">
       <AppText variant="label" style={{ flex: 1, minWidth: WIDEST_WORD }}>
-        {describeNext(workout, workout.intervals[currentIndex + 1])}
+        Next: {next ? bindNumbers(describeInterval(workout, next)) : "Finish"}
       </AppText>
       <Button
         label="Skip interval"

@@ -1,4 +1,5 @@
 import {
+  bindNumbers,
   describeCount,
   formatDuration,
   isProgrammeComplete,
@@ -61,7 +62,9 @@ function SummarySheet(): ReactElement | null {
             <AppText variant="hint">{describeCount(completions)}</AppText>
           </View>
         ) : (
-          <AppText variant="label">Up next: {workoutTitle(workoutAt(progress))}</AppText>
+          <AppText variant="label">
+            Up next: {bindNumbers(workoutTitle(workoutAt(progress)))}
+          </AppText>
         )}
       </View>
     </Panel>

@@ -12,9 +12,9 @@ function TimePassed({ totalSec }: { totalSec: number }): ReactElement {
   return (
     <>
       <View className="h-0.5 bg-ink" style={{ width: `${(elapsedSec / totalSec) * 100}%` }} />
-      <View className="flex-row flex-wrap justify-between gap-x-2">
-        <Stat label="Elapsed" labelVariant="hint" value={formatDuration(elapsedSec)} />
-        <Stat label="Remaining" labelVariant="hint" value={formatDuration(totalSec - elapsedSec)} />
+      <View className="flex-row flex-wrap justify-between gap-x-1 pt-0.5">
+        <Stat label="Elapsed" isNarrow value={formatDuration(elapsedSec)} />
+        <Stat label="Remaining" isNarrow value={formatDuration(totalSec - elapsedSec)} />
       </View>
     </>
   );
@@ -28,7 +28,7 @@ interface WorkoutProgressProps {
 export function WorkoutProgress({ workout, currentIndex }: WorkoutProgressProps): ReactElement {
   const count = workout.intervals.length;
   return (
-    <View className="gap-0.5 px-4 pb-1 pt-2">
+    <View className="gap-0.5 px-4 pb-0.5 pt-2">
       <View accessible role="img" aria-label={`Segment ${currentIndex + 1} of ${count}`}>
         <SegmentedBar workout={workout} height={28} currentIndex={currentIndex} />
       </View>
