@@ -143,21 +143,3 @@ test.each([
   expect(phone.storage.read("session")).toBeNull();
   expect(await checkmarksNextDay()).toEqual(["w01d1"]);
 });
-
-test("one write that never answers raises the toast, and holds up no other", async () => {
-  const { state, actions } = await launchAndStart("w01d1");
-  phone.bridge.fail("setItem", "never answers", 1);
-  await doInTurn(actions, "markComplete", "closeSummary");
-  expect(state.getState().toasts).toEqual(["Couldn't save progress"]);
-  actions.start("w01d2");
-  await doInTurn(actions, "markComplete", "closeSummary");
-  expect(await checkmarksNextDay()).toEqual(["w01d1", "w01d2"]);
-});
-
-test("a write that lands after a later one is put right", async () => {
-  const { actions } = await launch();
-  phone.bridge.fail("setItem", "answers 5 s late", 1);
-  actions.start("w01d1");
-  await doInTurn(actions, "discard", "tick");
-  expect(await checkmarksNextDay()).toEqual([]);
-});

@@ -16,7 +16,7 @@ class Phone {
   readonly audio = new AudioSystem(this.system, this.bridge);
   readonly speech = new SpeechEngine(this.system, this.bridge, this.audio);
   readonly service = new AndroidService(this.system, this.bridge);
-  readonly storage = new Storage(this.bridge);
+  readonly storage = new Storage(this.system, this.bridge);
   /** What the app has written to the phone's log. */
   readonly warnings: string[] = [];
   readonly pagesOpened: string[] = [];
