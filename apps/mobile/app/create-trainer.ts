@@ -1,4 +1,3 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { loadAsync as loadFonts } from "expo-font";
 
 import { createNotifications } from "@/src/features/cues/device/notifications";
@@ -7,7 +6,7 @@ import { startCues } from "@/src/features/cues/start-cues";
 import { createClock } from "@/src/lib/clock";
 import { createEdge } from "@/src/lib/edge";
 import { isInForeground, watchForeground } from "@/src/lib/foreground";
-import { connectStorage } from "@/src/store/persistence";
+import { connectStorage } from "@/src/store/storage/loader";
 import type { Trainer } from "@/src/store/trainer-context";
 import { createTrainerStore } from "@/src/store/trainer-store";
 import { FONTS } from "@/src/theme/fonts";
@@ -33,12 +32,17 @@ export function createTrainer(): Trainer {
 
   async function load(): Promise<void> {
     state.setState({ loading: { status: "pending" } });
-    const read = await connectStorage(store, AsyncStorage, edge);
+    const read = await connectStorage(store, edge);
     if (read.worked) void attachCues();
     await fonts;
     state.setState({
       loading: read.worked ? { status: "ready" } : { status: "failed", cause: read.cause },
     });
+  }
+
+  /** A second load beside one that is under way would attach the saver and the cues twice. */
+  async function loadAgain(): Promise<void> {
+    if (state.getState().loading.status === "failed") await load();
   }
 
   async function startWorkout(workoutId: string): Promise<void> {
@@ -47,5 +51,5 @@ export function createTrainer(): Trainer {
   }
 
   void load();
-  return { ...store, load, startWorkout };
+  return { ...store, load: loadAgain, startWorkout };
 }

@@ -11,13 +11,13 @@ import { v4 as uuid } from "uuid";
 
 import type { Saved } from "./state";
 
-type Standing = Pick<Saved, "completions" | "progress">;
+type PlanProgress = Pick<Saved, "completions" | "progress">;
 
 /** Gives a finished session its checkmark and moves the position on. Safe to repeat. */
 export function withCompletionOf(
   session: Saved["session"],
-  { completions, progress }: Standing,
-): Standing {
+  { completions, progress }: PlanProgress,
+): PlanProgress {
   if (session?.state !== "finished") return { completions, progress };
   const { workoutId } = session;
   const completion = completionOf(session, completions[workoutId]?.id ?? uuid());
@@ -26,7 +26,7 @@ export function withCompletionOf(
 }
 
 /** Completes what a kill between two writes left half done. */
-export function repairedAfterKill(saved: Saved): Standing {
+export function repairedAfterKill(saved: Saved): PlanProgress {
   const { completions, progress } = withCompletionOf(saved.session, saved);
   const current = workoutAt(progress);
   return {
@@ -35,9 +35,12 @@ export function repairedAfterKill(saved: Saved): Standing {
   };
 }
 
-export function withoutWorkouts(standing: Standing, workouts: readonly PlanWorkout[]): Standing {
+export function withoutWorkouts(
+  before: PlanProgress,
+  workouts: readonly PlanWorkout[],
+): PlanProgress {
   const completions = Object.fromEntries(
-    Object.entries(standing.completions).filter(([id]) => !workouts.includes(workoutById(id))),
+    Object.entries(before.completions).filter(([id]) => !workouts.includes(workoutById(id))),
   );
   return { completions, progress: earliestIncomplete(completions) };
 }

@@ -1,18 +1,16 @@
 import * as v from "@badrap/valita";
 import { PLAN, WEEKS } from "@couch-10k/plan";
 
-import { FIRST_LAUNCH } from "./state";
+import { FIRST_LAUNCH } from "../state";
 
-/** From 2001 to 2286 a time has thirteen digits, so one that has lost or gained a digit shows. */
-const FIRST_EPOCH_MS = 1e12;
-const LAST_EPOCH_MS = 1e13 - 1;
+/** In the year 2286, and so far inside what a Date can hold. */
+const LAST_EPOCH_MS = 1e13;
 const LONGEST_DAY_SEC = 86_400;
 
 const wholeNumber = (min: number, max: number): v.Type<number> =>
   v.number().assert((value) => Number.isInteger(value) && value >= min && value <= max);
 
-const epochMs = wholeNumber(FIRST_EPOCH_MS, LAST_EPOCH_MS);
-const durationMs = wholeNumber(0, LAST_EPOCH_MS);
+const milliseconds = wholeNumber(0, LAST_EPOCH_MS);
 
 export const workoutIdSchema = v.union(...PLAN.map(({ id }) => v.literal(id)));
 
@@ -45,10 +43,10 @@ export const sessionSchema = v
   .object({
     workoutId: workoutIdSchema,
     state: v.union(v.literal("running"), v.literal("paused"), v.literal("finished")),
-    startedAt: epochMs,
-    accumulatedPausedMs: durationMs,
-    pausedAt: epochMs.nullable(),
-    skippedMs: durationMs.optional(() => 0),
+    startedAt: milliseconds,
+    accumulatedPausedMs: milliseconds,
+    pausedAt: milliseconds.nullable(),
+    skippedMs: milliseconds.optional(() => 0),
     scheduledNotificationIds: v.array(v.string()),
   })
   .assert(({ state, pausedAt }) => (state === "running") === (pausedAt === null));

@@ -1,11 +1,27 @@
 import { elapsedMs } from "@couch-10k/timer";
-import { totalSeconds, workoutById, workoutsOfWeek } from "@couch-10k/plan";
+import { totalSeconds, workoutAt, workoutById, workoutsOfWeek } from "@couch-10k/plan";
 import * as fc from "fast-check";
+import isEqual from "fast-deep-equal";
 
+import { createClock } from "@/src/lib/clock";
+import { createEdge } from "@/src/lib/edge";
 import { ALL_IDS } from "@/test/fixtures/completions";
-import { launch, MINUTE } from "@/test/launch";
+import { MINUTE, SECOND } from "@/test/launch";
 import { FAULTS } from "@/test/phone/bridge";
 import { phone, takeNewPhone } from "@/test/phone/phone";
+
+import { createTrainerStore } from "../trainer-store";
+import { connectStorage } from "./loader";
+
+/** The store and its storage alone, since the cues would take most of the time. */
+async function launch() {
+  phone.startProcess();
+  const edge = createEdge(createClock());
+  const store = createTrainerStore(edge.clock);
+  void connectStorage(store, edge);
+  await phone.pass(0);
+  return store;
+}
 
 // The model is a stopwatch that adds up time. It shares no arithmetic with the timestamps.
 const totalOf = (id) => totalSeconds(workoutById(id)) * 1000;
@@ -66,7 +82,7 @@ const weighted = (weight, arbitrary) => ({ weight, arbitrary });
 
 const KEYS = ["completions", "progress", "settings", "session"];
 
-const outage = fc.record({
+const anyOutage = fc.record({
   fault: fc.constantFrom(...FAULTS),
   calls: fc.subarray(["setItem", "removeItem"], { minLength: 1 }),
   keys: fc.subarray(KEYS, { minLength: 1 }),
@@ -86,18 +102,13 @@ const step = fc.oneof(
   weighted(1, tap(fc.constant("resetWorkouts"), fc.constantFrom(1, 2, 12).map(workoutsOfWeek))),
   weighted(3, fc.record({ clockMs: fc.integer({ min: -90 * MINUTE, max: 90 * MINUTE }) })),
   weighted(1, fc.record({ clockMs: fc.integer({ min: -2500, max: 0 }) })),
-  weighted(4, fc.record({ outage: fc.option(outage, { freq: 4 }) })),
-  weighted(
-    4,
-    fc.record({
-      closedForMs: fc.integer({ min: -10 * MINUTE, max: 90 * MINUTE }),
-      unreadableKey: fc.constantFrom(null, ...KEYS),
-    }),
-  ),
+  weighted(2, fc.record({ waitMs: fc.integer({ min: 0, max: 7 * SECOND }) })),
+  weighted(4, fc.record({ outage: fc.option(anyOutage, { freq: 4 }) })),
+  weighted(4, fc.record({ closedForMs: fc.integer({ min: -10 * MINUTE, max: 90 * MINUTE }) })),
 );
 
-/** Time for every key's write to miss its deadline, so that a step is saved if it can be. */
-const SETTLE_MS = 20_437;
+/** Longer than a double tap, and short enough for the next step to meet a write under way. */
+const STEP_MS = 437;
 
 /** The checkmarks that storage holds, counting the one that a finished session stands for. */
 function storedCheckmarks() {
@@ -106,79 +117,93 @@ function storedCheckmarks() {
   return session?.state === "finished" ? [...ticked, session.workoutId] : ticked;
 }
 
+const storedWorkout = () => phone.storage.read("session")?.workoutId;
+const without = (ids, others) => ids.filter((id) => !others.includes(id));
+
 async function play(steps) {
   takeNewPhone();
   let trainer = await launch();
   let model = idle([]);
+  let outage = null;
   /** Checkmarks that storage has held, and that the runner has not reset since. */
   let mustKeep = [];
-  /** Whether storage took every write of the last step. */
-  let isWorking = true;
-  /** Workouts that storage could not be told were given up, since it took no write of any kind. */
-  let untold = [];
-  let current = null;
+  /** Each position that the app has shown, with the checkmarks that it had passed. */
+  let positions = [];
+  const earned = [];
 
-  const fails = (call, key) => current?.calls.includes(call) && current.keys.includes(key);
-  const faultOf = (call, key) => (fails(call, key) ? current.fault : undefined);
-  phone.storage.faultOf = faultOf;
+  async function changeOutage(next) {
+    phone.storage.recover();
+    if (outage?.fault === "answers 5 s late") await phone.pass(5 * SECOND);
+    outage = next;
+    phone.storage.faultOf = (call, key) =>
+      next?.calls.includes(call) && next.keys.includes(key) ? next.fault : undefined;
+    // Leaving the app prompts a retry, which spares the wait for the next.
+    [false, true].forEach(trainer.actions.setForeground);
+  }
 
-  async function relaunch({ closedForMs, unreadableKey }) {
+  async function relaunch(closedForMs) {
+    const { progress } = trainer.state.getState();
     phone.kill();
+    phone.storage.recover();
     phone.moveClock(closedForMs);
-    const expected = after(model, closedForMs);
-    // A reset that could not be written leaves its checkmarks, which is all that can be done.
-    const allowed = [...expected.done, ...Object.keys(phone.storage.read("completions") ?? {})];
-    // Where the session is stored, but not how far it has got, it may finish sooner or later.
-    if (model.state === "running") allowed.push(model.id);
-
-    const before = new Map(phone.storage.texts);
-    current = null;
-    phone.storage.faultOf = (call, key) => (key === unreadableKey ? "throws" : undefined);
+    // A workout that storage still holds as running may run out, whatever came after.
+    if (phone.storage.read("session")?.state === "running") earned.push(storedWorkout());
     trainer = await launch();
-    phone.storage.faultOf = faultOf;
-    if (unreadableKey) {
-      expect(phone.storage.texts).toEqual(before);
-      void trainer.load();
-      await phone.pass(0);
-    }
+    if (!outage) expect(observe(trainer)).toEqual(after(model, closedForMs));
+    if (!outage && !isLive(model)) expect(trainer.state.getState().progress).toEqual(progress);
     model = observe(trainer);
-    if (isWorking) expect(model).toEqual(expected);
-    expect(model.done).toEqual(expect.arrayContaining(mustKeep));
-    expect([...allowed, ...untold]).toEqual(expect.arrayContaining(model.done));
-    expect(trainer.state.getState().toasts).toEqual([]);
+    outage = null;
+    expect([without(mustKeep, model.done), trainer.state.getState().toasts]).toEqual([[], []]);
   }
 
   function press({ action, argument, isDouble }) {
     trainer.actions[action](argument);
     if (isDouble) trainer.actions[action](argument);
     model = MODEL[action](model, argument);
-    mustKeep = mustKeep.filter((id) => model.done.includes(id));
+  }
+
+  function checkCheckmarksAndPosition() {
+    const stored = storedCheckmarks();
+    const notReset = (ids) => ids.filter((id) => model.done.includes(id));
+    earned.push(...without(model.done, earned));
+    mustKeep = notReset([...mustKeep, ...without(stored, mustKeep)]);
+    expect([without(mustKeep, stored), without(stored, earned)]).toEqual([[], []]);
+
+    positions = [...positions, [workoutAt(trainer.state.getState().progress), model.done]].map(
+      ([workout, passed]) => [workout, notReset(passed)],
+    );
+    const allowed = positions.filter(([, passed]) => without(passed, stored).length === 0);
+    const position = phone.storage.read("progress");
+    if (position) expect(allowed.map(([{ id }]) => id)).toContain(workoutAt(position).id);
+  }
+
+  function checkSession(savedBefore) {
+    if (isLive(model) && savedBefore === model.id) expect(storedWorkout()).toBe(model.id);
+    const canRemove =
+      !outage || (outage.fault === "throws" && !outage.calls.includes("removeItem"));
+    if (canRemove) expect([undefined, model.id, ...model.done]).toContain(storedWorkout());
   }
 
   for (const next of steps) {
+    const from = phone.now();
+    const { session } = trainer.state.getState();
+    const savedBefore = isEqual(session, phone.storage.read("session")) && session?.workoutId;
     if ("action" in next) press(next);
-    if ("closedForMs" in next) await relaunch(next);
-    if ("outage" in next) current = next.outage;
+    if ("closedForMs" in next) await relaunch(next.closedForMs);
+    if ("outage" in next) await changeOutage(next.outage);
     if ("clockMs" in next) {
       phone.moveClock(next.clockMs);
       trainer.actions.tick();
       // A clock set back by up to 2 s cannot be told from drift.
       if (next.clockMs >= -2000) model = after(model, next.clockMs);
     }
-    const from = phone.now();
-    await phone.pass(SETTLE_MS);
+    await phone.pass(STEP_MS + (next.waitMs ?? 0));
     trainer.actions.tick();
     model = after(model, phone.now() - from);
     expect(observe(trainer)).toEqual(model);
-
-    isWorking = trainer.state.getState().saving === "done";
-    if (!current) expect(trainer.state.getState().saving).not.toBe("failed");
-    const stored = storedCheckmarks();
-    if (isWorking) expect(stored).toEqual(expect.arrayContaining(model.done));
-    mustKeep = [...mustKeep, ...stored].filter((id) => model.done.includes(id));
-    const isSessionStuck = fails("setItem", "session") && fails("removeItem", "session");
-    const mayLandLate = current?.fault === "answers 5 s late";
-    untold = isSessionStuck || mayLandLate ? [phone.storage.read("session")?.workoutId] : [];
+    if (!outage) expect(trainer.state.getState().saving).toBe("done");
+    checkCheckmarksAndPosition();
+    checkSession(savedBefore);
   }
 }
 

@@ -1,0 +1,97 @@
+import type { ActiveSession } from "@couch-10k/timer";
+
+import type { Edge } from "@/src/lib/edge";
+import { createRetry } from "@/src/lib/retry";
+
+import type { Saved, SavedKey } from "../state";
+import type { TrainerStore } from "../trainer-store";
+import { SAVED_KEYS, type StoredTexts, textsOf } from "./stored-texts";
+import { createWriter } from "./writer";
+
+export interface Loaded {
+  readonly saved: Saved;
+  readonly damaged: Partial<StoredTexts>;
+}
+
+/** Keeps storage equal to the latest state, in an order that a kill can interrupt anywhere. */
+export function startSaving(store: TrainerStore, edge: Edge, { saved, damaged }: Loaded): void {
+  const { state, events, actions } = store;
+  const write = createWriter(edge, { ...textsOf(saved), ...damaged }, reportFailure);
+  const retry = createRetry(edge.clock, () => void save());
+  /** What each `<key>.damaged` should hold. */
+  let copies = damaged;
+  let storedWorkoutId = saved.session?.workoutId;
+  /** The first stands in storage for its checkmark, in place of any later session. */
+  let unsavedFinishes: ActiveSession[] = [];
+  let isWriting = false;
+  let isSaveWanted = false;
+  let isToastOwed = false;
+
+  function reportFailure(): void {
+    if (isToastOwed) actions.showToast("Couldn't save progress");
+    isToastOwed = false;
+    state.setState({ saving: "failed" });
+  }
+
+  async function writeKey(key: SavedKey, text: string | null): Promise<boolean> {
+    const copy = copies[key];
+    return (copy === undefined || (await write(`${key}.damaged`, copy))) && write(key, text);
+  }
+
+  /** Starting another workout discards the stored one, even if the new one finds no room. */
+  async function writeSession(session: ActiveSession | null): Promise<boolean> {
+    const isAnother = session?.workoutId !== storedWorkoutId;
+    if (isAnother && !(await writeKey("session", null))) return false;
+    storedWorkoutId = session?.workoutId;
+    return writeKey("session", session && JSON.stringify(session));
+  }
+
+  async function writeLatest(): Promise<boolean> {
+    const latest = state.getState();
+    const { completions, progress, settings } = textsOf(latest);
+    const finishes = [...unsavedFinishes];
+    const [finish] = finishes;
+    const isSessionSaved = await writeSession(finish ?? latest.session);
+    // The position moves on after a checkmark comes, and moves back before one goes.
+    const areCheckmarksSaved = finish
+      ? (await writeKey("completions", completions)) && (await writeKey("progress", progress))
+      : (await writeKey("progress", progress)) && (await writeKey("completions", completions));
+    if (finish && areCheckmarksSaved) {
+      unsavedFinishes = unsavedFinishes.filter((other) => !finishes.includes(other));
+      return writeLatest();
+    }
+    return (await writeKey("settings", settings)) && isSessionSaved && areCheckmarksSaved;
+  }
+
+  async function save(): Promise<void> {
+    isSaveWanted = true;
+    if (isWriting) return;
+    isSaveWanted = false;
+    isWriting = true;
+    const isSaved = await writeLatest();
+    isWriting = false;
+    if (isSaveWanted) return save();
+    if (!isSaved) return retry.later();
+    retry.reset();
+    if (state.getState().saving === "failed") state.setState({ saving: "done" });
+  }
+
+  function saveChange(): void {
+    const { session, completions } = state.getState();
+    if (session?.state === "finished") unsavedFinishes.push(session);
+    // A reset takes back a checkmark that was never saved, too.
+    unsavedFinishes = unsavedFinishes.filter(({ workoutId }) => workoutId in completions);
+    isToastOwed = true;
+    void save();
+  }
+
+  state.subscribe((next, previous) => {
+    if (SAVED_KEYS.some((key) => next[key] !== previous[key])) saveChange();
+    else if (next.isForeground !== previous.isForeground) void save();
+  });
+  events.on("resetAll", () => {
+    copies = Object.fromEntries(SAVED_KEYS.map((key) => [key, null]));
+    saveChange();
+  });
+  saveChange();
+}
