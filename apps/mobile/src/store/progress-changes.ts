@@ -35,12 +35,9 @@ export function repairedAfterKill(saved: Saved): PlanProgress {
   };
 }
 
-export function withoutWorkouts(
-  before: PlanProgress,
-  workouts: readonly PlanWorkout[],
-): PlanProgress {
+export function withoutWorkouts(saved: Saved, workouts: readonly PlanWorkout[]): PlanProgress {
   const completions = Object.fromEntries(
-    Object.entries(before.completions).filter(([id]) => !workouts.includes(workoutById(id))),
+    Object.entries(saved.completions).filter(([id]) => !workouts.includes(workoutById(id))),
   );
   return { completions, progress: earliestIncomplete(completions) };
 }

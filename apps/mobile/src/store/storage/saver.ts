@@ -21,8 +21,9 @@ export function startSaving(store: TrainerStore, edge: Edge, { saved, damaged }:
   /** What each `<key>.damaged` should hold. */
   let copies = damaged;
   let storedWorkoutId = saved.session?.workoutId;
-  /** The first stands in storage for its checkmark, in place of any later session. */
-  let unsavedFinishes: ActiveSession[] = [];
+  let storedCompletions = saved.completions;
+  /** By workout. The first stands in storage for its checkmark, in place of any later session. */
+  const unsavedFinishes = new Map<string, ActiveSession>();
   let isWriting = false;
   let isSaveWanted = false;
   let isToastOwed = false;
@@ -49,17 +50,18 @@ export function startSaving(store: TrainerStore, edge: Edge, { saved, damaged }:
   async function writeLatest(): Promise<boolean> {
     const latest = state.getState();
     const { completions, progress, settings } = textsOf(latest);
-    const finishes = [...unsavedFinishes];
-    const [finish] = finishes;
+    for (const id of unsavedFinishes.keys()) {
+      const wasReset = !(id in latest.completions);
+      if (wasReset || latest.completions[id] === storedCompletions[id]) unsavedFinishes.delete(id);
+    }
+    const [finish] = unsavedFinishes.values();
     const isSessionSaved = await writeSession(finish ?? latest.session);
     // The position moves on after a checkmark comes, and moves back before one goes.
     const areCheckmarksSaved = finish
       ? (await writeKey("completions", completions)) && (await writeKey("progress", progress))
       : (await writeKey("progress", progress)) && (await writeKey("completions", completions));
-    if (finish && areCheckmarksSaved) {
-      unsavedFinishes = unsavedFinishes.filter((other) => !finishes.includes(other));
-      return writeLatest();
-    }
+    if (areCheckmarksSaved) storedCompletions = latest.completions;
+    if (areCheckmarksSaved && finish) return writeLatest();
     return (await writeKey("settings", settings)) && isSessionSaved && areCheckmarksSaved;
   }
 
@@ -77,10 +79,8 @@ export function startSaving(store: TrainerStore, edge: Edge, { saved, damaged }:
   }
 
   function saveChange(): void {
-    const { session, completions } = state.getState();
-    if (session?.state === "finished") unsavedFinishes.push(session);
-    // A reset takes back a checkmark that was never saved, too.
-    unsavedFinishes = unsavedFinishes.filter(({ workoutId }) => workoutId in completions);
+    const { session } = state.getState();
+    if (session?.state === "finished") unsavedFinishes.set(session.workoutId, session);
     isToastOwed = true;
     void save();
   }

@@ -23,6 +23,10 @@ const allowOnlyRemovals = () => {
   phone.storage.faultOf = (call) => (call === "setItem" ? "throws" : undefined);
 };
 
+const hangAt = (hungKey) => {
+  phone.storage.faultOf = (_, key) => (key === hungKey ? "never answers" : undefined);
+};
+
 async function doInTurn(actions, ...names) {
   for (const name of names) {
     actions[name]();
@@ -39,11 +43,19 @@ async function reopenNextDay() {
   return { done: Object.keys(completions), next: workoutAt(progress).id };
 }
 
-describe("a kill", () => {
-  const hangAt = (hungKey) => {
-    phone.storage.faultOf = (_, key) => (key === hungKey ? "never answers" : undefined);
-  };
+test("resetting W1D1 brings the position back to it, with later checkmarks kept", async () => {
+  seedWeekFive();
+  (await launch()).actions.resetWorkouts([workoutById("w01d1")]);
+  expect(await reopenNextDay()).toEqual({ done: UP_TO_W05D1.slice(1), next: "w01d1" });
+});
 
+test("Reset all brings back a position that has no checkmarks behind it", async () => {
+  phone.storage.seed({ progress: { currentWeek: 5, currentDay: 2 } });
+  (await launch()).actions.resetAll();
+  expect(await reopenNextDay()).toEqual({ done: [], next: "w01d1" });
+});
+
+describe("a kill", () => {
   test.each(["completions", "progress"])("before a finish writes %s loses nothing", async (key) => {
     seedWeekFive();
     const { actions } = await launchAndStart("w07d1");
@@ -128,12 +140,22 @@ describe("on a full disk", () => {
 
   test("Reset all takes both the checkmarks and the position, or neither", async () => {
     seedWeekFive();
-    const { actions } = await launch();
+    const { actions } = await launchAndStart("w01d1");
     phone.storage.fillUp();
-    actions.resetAll();
+    await doInTurn(actions, "markComplete", "closeSummary", "resetAll");
     await phone.pass(MINUTE);
     expect(await reopenNextDay()).toEqual(
       IS_ANDROID ? { done: [], next: "w01d1" } : { done: UP_TO_W05D1, next: "w05d2" },
+    );
+  });
+
+  test("resetting the only checkmark takes both it and the position, or neither", async () => {
+    const { actions } = await launchAndStart("w01d1");
+    await doInTurn(actions, "markComplete", "closeSummary");
+    phone.storage.fillUp();
+    actions.resetWorkouts([workoutById("w01d1")]);
+    expect(await reopenNextDay()).toEqual(
+      IS_ANDROID ? { done: [], next: "w01d1" } : { done: ["w01d1"], next: "w01d2" },
     );
   });
 
@@ -248,6 +270,16 @@ describe("a failed write", () => {
     expect(state.getState().saving).toBe("done");
   });
 
+  test("is tried again after a second, though an earlier one took long", async () => {
+    const { state, actions } = await failToFinish();
+    phone.storage.recover();
+    await phone.pass(MINUTE);
+    phone.bridge.fail("setItem", "throws", 1);
+    actions.changeSettings({ voiceOn: false });
+    await phone.pass(1.5 * SECOND);
+    expect(state.getState()).toMatchObject({ saving: "done", toasts: [TOAST] });
+  });
+
   test("toasts again for a new change, and not for a retry", async () => {
     const { state, actions } = await failToFinish();
     await doInTurn(phone, "lock", "unlock");
@@ -269,6 +301,31 @@ describe("a write that hangs", () => {
     await phone.pass(MINUTE);
     expect([state.getState().saving, phone.storage.read("session")]).toEqual(["done", null]);
     expect(await reopenNextDay()).toEqual({ done: ["w01d1"], next: "w01d2" });
+  });
+
+  test("does not count a later finish as saved when it goes through", async () => {
+    const { actions } = await launchAndStart("w01d1");
+    hangAt("progress");
+    await doInTurn(actions, "markComplete");
+    actions.closeSummary();
+    actions.start("w01d2");
+    actions.markComplete();
+    actions.closeSummary();
+    phone.storage.recover();
+    leaveNoRoomFor("completions");
+    expect(await reopenNextDay()).toEqual({ done: ["w01d1", "w01d2"], next: "w01d3" });
+  });
+
+  test("is followed by the latest state, and none in between", async () => {
+    const { actions } = await launchAndStart("w01d1");
+    phone.storage.writes.length = 0;
+    hangAt("session");
+    await doInTurn(actions, "skip", "pause");
+    actions.skip();
+    phone.storage.recover();
+    await phone.pass(0);
+    expect(phone.storage.writes).toEqual(["session", "session"]);
+    expect(phone.storage.read("session")).toMatchObject({ state: "paused", skippedMs: 359_000 });
   });
 
   test("does not have the last word over a change back", async () => {
