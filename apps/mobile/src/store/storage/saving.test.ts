@@ -153,6 +153,9 @@ describe("on a full disk", () => {
     const { actions } = await launchAndStart("w01d1");
     await doInTurn(actions, "markComplete", "closeSummary");
     phone.storage.fillUp();
+    // The reset takes back an unsaved repeat too.
+    actions.start("w01d1");
+    await doInTurn(actions, "markComplete", "closeSummary");
     actions.resetWorkouts([workoutById("w01d1")]);
     expect(await reopenNextDay()).toEqual(
       IS_ANDROID ? { done: [], next: "w01d1" } : { done: ["w01d1"], next: "w01d2" },
