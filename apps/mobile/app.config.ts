@@ -2,6 +2,7 @@ import type { ExpoConfig } from "expo/config";
 
 import { version } from "./package.json";
 import type { Edition } from "./src/features/ads/edition";
+import { usesLoop } from "./src/features/cues/device/loop.json";
 import palette from "./src/theme/palette.json";
 
 const FREE_APP_ID = "app.couch10k.trainer";
@@ -41,7 +42,7 @@ export default function appConfig(): ExpoConfig {
       bundleIdentifier: appId,
       entitlements: entitlementsFor(process.env.APP_SIGNING || "store"),
       infoPlist: {
-        UIBackgroundModes: ["audio"],
+        ...(usesLoop && { UIBackgroundModes: ["audio"] }),
         ITSAppUsesNonExemptEncryption: false,
         // Without this, a new phone restored from a backup would have lost the progress.
         RCTAsyncStorageExcludeFromBackup: false,
@@ -74,6 +75,7 @@ export default function appConfig(): ExpoConfig {
     web: { output: "single", favicon: "./assets/images/favicon.png" },
     plugins: [
       "./plugins/with-exact-alarms.ts",
+      "./plugins/with-gradle-memory.ts",
       // Mods run last to first, so this must stand before expo-notifications.
       "./plugins/without-push.ts",
       [

@@ -64,6 +64,11 @@ test("Android declares one service, of the health type, and is backed up", () =>
   expect(application.$["android:allowBackup"]).toBe("true");
 });
 
+test("Gradle has 1 GB of Metaspace", () => {
+  const jvmArgs = android.gradleProperties.filter(({ key }) => key === "org.gradle.jvmargs");
+  expect(jvmArgs).toMatchObject([{ value: "-Xmx2048m -XX:MaxMetaspaceSize=1024m" }]);
+});
+
 test("iOS has background audio, time-sensitive cues and backups, and no push or microphone", () => {
   expect(ios.entitlements).toEqual({
     "com.apple.developer.usernotifications.time-sensitive": true,
