@@ -1,33 +1,9 @@
-import {
-  EVENT_DISTANCE_KM,
-  formatDuration,
-  type Pace,
-  paceOf,
-  type PlanWorkout,
-  totalSeconds,
-} from "@couch-10k/plan";
+import { formatDuration, type Pace, paceOf, type PlanWorkout, totalSeconds } from "@couch-10k/plan";
 
-import { intervalAt, type PlacedInterval, placeIntervals } from "./intervals";
-import { spokenDuration, spokenInterval } from "./spoken";
-
-export type Signal = Pace | "finish";
-
-/** Something only the voice says. Each of its phrases is an utterance of its own. */
-export interface Remark {
-  readonly atMs: number;
-  readonly phrases: readonly string[];
-}
-
-/** A change of interval, or the finish. It has a tone and a notification as well as words. */
-export interface Boundary extends Remark {
-  readonly signal: Signal;
-  readonly title: string;
-  readonly body: string;
-}
-
-export type Cue = Boundary | Remark;
-
-export const isBoundary = (cue: Cue): cue is Boundary => "signal" in cue;
+import { type Boundary, type Cue, LONGEST_WAIT_MS } from "./cue";
+import { intervalAt, mayRunOn, placeIntervals } from "./intervals";
+import { remarksOf } from "./remarks";
+import { spokenInterval } from "./spoken";
 
 export const PAUSE_PHRASE = "Paused";
 
@@ -36,9 +12,8 @@ const PACE_WORDS: Record<Pace, { title: string; order: string }> = {
   walk: { title: "Walk", order: "Start walking" },
 };
 
-const GET_READY_SEC = 10;
-/** A runner who hears nothing for longer cannot tell a working app from a dead one. */
-const LONGEST_SILENCE_SEC = 300;
+const PRAISE = ["Well done"];
+const EVENT_PRAISE = ["Congratulations, what an achievement", "Still running? Finish strong"];
 
 /** The cue of the interval under way at this moment. After its start, it says what is left. */
 export function intervalCue(workout: PlanWorkout, atMs: number): Boundary {
@@ -47,61 +22,34 @@ export function intervalCue(workout: PlanWorkout, atMs: number): Boundary {
   const signal = paceOf(interval);
   const { title, order } = PACE_WORDS[signal];
   const phrases = [order, spokenInterval(workout, interval, secondsLeft)];
-  return { atMs, signal, phrases, title, body: `${title} for ${formatDuration(secondsLeft)}` };
+  if (mayRunOn(workout, interval)) phrases.push("Or keep going to 10K");
+  return {
+    atMs,
+    signal,
+    phrases,
+    trueForMs: Math.min(LONGEST_WAIT_MS, interval.endSec * 1000 - atMs),
+    title,
+    body: `${title} for ${formatDuration(secondsLeft)}`,
+  };
 }
 
 export const finishCue = (workout: PlanWorkout): Boundary => ({
   atMs: totalSeconds(workout) * 1000,
   signal: "finish",
-  phrases: ["Workout complete"],
+  phrases: ["Workout complete", ...(workout.isEvent ? EVENT_PRAISE : PRAISE)],
+  trueForMs: LONGEST_WAIT_MS,
   title: "Workout complete",
   body: `Week ${workout.week}, day ${workout.day} is done.`,
 });
 
-const remark = (atSec: number, phrase: string): Remark => ({
-  atMs: atSec * 1000,
-  phrases: [phrase],
-});
-
-function longRunRemarks({ seconds, endSec }: PlacedInterval): Remark[] {
-  const remarks = [remark(endSec - 60, "One more minute of running")];
-  for (let left = LONGEST_SILENCE_SEC; left < seconds; left += LONGEST_SILENCE_SEC) {
-    remarks.push(remark(endSec - left, `${spokenDuration(left)} left in this run`));
-  }
-  return remarks;
-}
-
-function remarksOn(workout: PlanWorkout, interval: PlacedInterval): Remark[] {
-  const { kind, seconds, startSec, endSec } = interval;
-  switch (kind) {
-    case "warmup":
-      return workout.isEvent ? [remark(startSec, "Today is your 10K")] : [];
-    case "run":
-      return [
-        remark(startSec - GET_READY_SEC, "Get ready to run"),
-        ...(seconds > LONGEST_SILENCE_SEC ? longRunRemarks(interval) : []),
-      ];
-    case "walk":
-      return [];
-    case "cooldown": {
-      const keepGoing = `Not at ${EVENT_DISTANCE_KM} kilometres yet? Keep going at your own pace`;
-      return [
-        ...(workout.isEvent ? [remark(startSec, keepGoing)] : []),
-        remark(startSec + seconds / 2, "Halfway through the cool-down"),
-        remark(endSec - 60, "One minute left"),
-      ];
-    }
-  }
-}
-
 /** Every cue but the warm-up's own, in order. A remark due with a boundary comes after it. */
 export function cueTimeline(workout: PlanWorkout): Cue[] {
-  const intervals = placeIntervals(workout);
   const cues: Cue[] = [
-    ...intervals.slice(1).map(({ startSec }) => intervalCue(workout, startSec * 1000)),
+    ...placeIntervals(workout)
+      .slice(1)
+      .map(({ startSec }) => intervalCue(workout, startSec * 1000)),
     finishCue(workout),
-    remark(totalSeconds(workout) / 2, "Halfway through the workout"),
-    ...intervals.flatMap((interval) => remarksOn(workout, interval)),
+    ...remarksOf(workout),
   ];
   // Cues due together keep the order above.
   return [...cues].sort((a, b) => a.atMs - b.atMs || cues.indexOf(a) - cues.indexOf(b));

@@ -1,3 +1,4 @@
+export * from "./cue";
 export * from "./cue-timeline";
 export * from "./intervals";
 export * from "./session";

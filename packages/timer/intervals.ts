@@ -41,6 +41,13 @@ export function countedName(workout: PlanWorkout, interval: PlacedInterval): str
   return interval.outOf > 1 ? `${name} ${interval.ordinal} of ${interval.outOf}` : name;
 }
 
+export const isWalkAfterLastRun = (workout: PlanWorkout, interval: PlacedInterval): boolean =>
+  interval.kind === "walk" && workout.intervals[interval.index + 1]?.kind === "cooldown";
+
+/** The app measures no distance, so in the event's cool-down a runner may still be short of 10 km. */
+export const mayRunOn = (workout: PlanWorkout, interval: Interval): boolean =>
+  workout.isEvent && interval.kind === "cooldown";
+
 const CAPTIONS: Record<IntervalKind, string> = {
   warmup: "Walk briskly",
   run: "Slow and steady",
@@ -49,5 +56,8 @@ const CAPTIONS: Record<IntervalKind, string> = {
 };
 
 /** What goes under the countdown: the count, or a word of advice where there is nothing to count. */
-export const intervalCaption = (workout: PlanWorkout, interval: PlacedInterval): string =>
-  interval.outOf > 1 ? countedName(workout, interval) : CAPTIONS[interval.kind];
+export function intervalCaption(workout: PlanWorkout, interval: PlacedInterval): string {
+  if (mayRunOn(workout, interval)) return "Not at 10 km? Keep going";
+  if (isWalkAfterLastRun(workout, interval)) return CAPTIONS.cooldown;
+  return interval.outOf > 1 ? countedName(workout, interval) : CAPTIONS[interval.kind];
+}

@@ -31,6 +31,13 @@ export function elapsedMs(session: ActiveSession, now: number): number {
 export const spentMs = (session: ActiveSession, now: number): number =>
   Math.max(elapsedMs(session, now) - session.skippedMs, 0);
 
+/** How long ago the current interval took over from the last. Infinity if none has, or in a pause. */
+export function sinceBoundaryMs(session: ActiveSession, now: number): number {
+  const elapsed = elapsedMs(session, now);
+  const { index, startSec } = intervalAt(workoutById(session.workoutId), elapsed / 1000);
+  return session.state === "running" && index > 0 ? elapsed - startSec * 1000 : Infinity;
+}
+
 export const isLive = (session: ActiveSession | null): session is ActiveSession =>
   session !== null && session.state !== "finished";
 

@@ -18,22 +18,15 @@ export function createTrainer(): Trainer {
   const fonts = edge.attempt("load the fonts", () => loadFonts(FONTS));
   const store = createTrainerStore(edge.clock);
   const { state, actions } = store;
-  const notifications = createNotifications(edge);
+  const notifications = createNotifications(edge, actions.openTimer);
   const askPermission = watchPermission(store, notifications, edge);
   actions.setForeground(isInForeground());
   watchForeground(actions.setForeground);
 
-  async function attachCues(): Promise<void> {
-    const { worked } = await edge.attempt("start the cues", () =>
-      startCues(store, notifications, edge),
-    );
-    if (!worked) actions.reportCueHealth({ soundFailed: true });
-  }
-
   async function load(): Promise<void> {
     state.setState({ loading: { status: "pending" } });
     const read = await connectStorage(store, edge);
-    if (read.worked) void attachCues();
+    if (read.worked) startCues(store, notifications, edge);
     await fonts;
     state.setState({
       loading: read.worked ? { status: "ready" } : { status: "failed", cause: read.cause },

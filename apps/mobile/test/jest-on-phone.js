@@ -15,8 +15,8 @@ module.exports = (platform, files) => ({
   rootDir: `${__dirname}/..`,
   preset: `jest-expo/${platform}`,
   testMatch: [files],
-  // Such a file tests code that only Android has.
-  testPathIgnorePatterns: platform === "android" ? [] : ["android\\.test"],
+  // Such a file tests code that only the other phone has.
+  testPathIgnorePatterns: [platform === "android" ? "ios\\.test" : "android\\.test"],
   transform: { "\\.mjs$": "babel-jest" },
   transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join("|")})`],
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },

@@ -7,8 +7,8 @@ export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
 
 /** Starts the app in a new process, without its screens, and waits until it has loaded. */
-export async function launch(): Promise<Trainer> {
-  phone.startProcess();
+export async function launch(how?: { hasActivity: boolean }): Promise<Trainer> {
+  phone.startProcess(how);
   const trainer = createTrainer();
   await phone.pass(0);
   while (trainer.state.getState().loading.status === "pending") await phone.pass(100);
@@ -36,3 +36,9 @@ export const tonesHeard = (): string[] =>
   phone
     .log("tone", SECOND)
     .map(({ at, what, from }) => `${Math.floor(at / SECOND)} ${what} ${from}`);
+
+/** Lets W1D1 run out, and expects one tone for each of its 18 boundaries. */
+export async function expectEveryToneOnce(from: "app" | "notification"): Promise<void> {
+  await phone.passUntil(31 * MINUTE);
+  expect(phone.log("tone", MINUTE).map((tone) => tone.from)).toEqual(Array(18).fill(from));
+}

@@ -43,7 +43,6 @@ jest.mock("react-native-notify-kit", () => ({
 jest.mock("expo", () => ({
   ...jest.requireActual("expo"),
   isRunningInExpoGo: () => mockPhone.service.isExpoGo,
-  reloadAppAsync: () => mockPhone.bridge.call("reloadAppAsync", () => (mockPhone.reloadCount += 1)),
 }));
 jest.mock("expo-font", () => {
   const actual = jest.requireActual("expo-font");
@@ -107,10 +106,10 @@ Object.defineProperties(AppState, {
 
 Vibration.vibrate = (pattern) => mockPhone.vibrate(pattern as number[]);
 
-const { warn } = console;
-console.warn = (message, ...rest) => {
+const { error } = console;
+console.error = (message, ...rest) => {
   if (String(message).startsWith("[couch-10k]")) mockPhone.warnings.push(message);
-  else warn(message, ...rest);
+  else error(message, ...rest);
 };
 
 beforeEach(takeNewPhone);

@@ -8,7 +8,7 @@ export interface Clock {
   /** Returns a function that calls the timer off. */
   after(ms: number, callback: () => void): () => void;
   wait(ms: number): Promise<void>;
-  /** Fires the timers that the system has held back, so that any event can drive them. */
+  /** Fires the timers that a hidden browser tab has held back, so that any event can drive them. */
   runOverdue(): void;
 }
 
@@ -31,10 +31,7 @@ export function createClock(): Clock {
       stopSystemTimer();
     }
     dueTimes.set(fire, performance.now() + ms);
-    const stopSystemTimer = startSystemTimer(ms, () => {
-      fire();
-      runOverdue();
-    });
+    const stopSystemTimer = startSystemTimer(ms, fire);
     return callOff;
   }
 

@@ -1,25 +1,19 @@
 import type { Clock } from "./clock";
 import { causeOf, logFailure } from "./log";
+import { createRetry } from "./retry";
 
 const DEADLINE_MS = 3000;
-const INSIST_EVERY_MS = 2000;
 
 export type Outcome<T> =
   { readonly worked: true; readonly value: T } | { readonly worked: false; readonly cause: string };
-
-interface Limits {
-  readonly deadlineMs?: number;
-  /** A call that missed its deadline has answered after all, and may have changed something. */
-  readonly onLate?: (hasWorked: boolean) => void;
-}
 
 /** The device's edge, where a native call may throw, reject, answer late or never answer. */
 export interface Edge {
   readonly clock: Clock;
   /** Always answers, by the deadline. `what` completes "Couldn't …" in the log. */
-  attempt<T>(what: string, call: () => T | Promise<T>, limits?: Limits): Promise<Outcome<T>>;
-  /** Tries until the call works or is no longer wanted. Answers after the first try. */
-  insist(what: string, call: () => unknown, isWanted?: () => boolean): Promise<void>;
+  attempt<T>(what: string, call: () => T | Promise<T>, deadlineMs?: number): Promise<Outcome<T>>;
+  /** Tries until the call works. Answers after the first try. */
+  insist(what: string, call: () => unknown): Promise<void>;
 }
 
 export function createEdge(clock: Clock): Edge {
@@ -29,14 +23,14 @@ export function createEdge(clock: Clock): Edge {
   function attempt<T>(
     what: string,
     call: () => T | Promise<T>,
-    { deadlineMs = DEADLINE_MS, onLate }: Limits = {},
+    deadlineMs = DEADLINE_MS,
   ): Promise<Outcome<T>> {
     return new Promise((resolve) => {
       let isSettled = false;
       let callOffDeadline: (() => void) | undefined;
 
       function settle(outcome: Outcome<T>): void {
-        if (isSettled) return onLate?.(outcome.worked);
+        if (isSettled) return;
         isSettled = true;
         callOffDeadline?.();
         if (outcome.worked) lastCauses.delete(what);
@@ -60,9 +54,12 @@ export function createEdge(clock: Clock): Edge {
     });
   }
 
-  async function insist(what: string, call: () => unknown, isWanted = () => true): Promise<void> {
-    if (!isWanted() || (await attempt(what, call)).worked) return;
-    clock.after(INSIST_EVERY_MS, () => void insist(what, call, isWanted));
+  function insist(what: string, call: () => unknown): Promise<void> {
+    const retry = createRetry(clock, tryOnce);
+    async function tryOnce(): Promise<void> {
+      if (!(await attempt(what, call)).worked) retry.later();
+    }
+    return tryOnce();
   }
 
   return { clock, attempt, insist };

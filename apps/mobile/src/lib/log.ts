@@ -1,7 +1,7 @@
 export const causeOf = (error: unknown): string =>
   error instanceof Error ? error.message : String(error);
 
-/** The one place that failures go. Release builds write it to the phone's log too. */
+/** The one place that failures go. An iPhone's log would not keep a warning (RCTLog.mm:78). */
 export function logFailure(what: string, error: unknown): void {
-  console.warn(`[couch-10k] Couldn't ${what}: ${causeOf(error)}`);
+  console.error(`[couch-10k] Couldn't ${what}: ${causeOf(error)}`);
 }

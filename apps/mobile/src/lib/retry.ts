@@ -14,7 +14,11 @@ export interface Retry {
  * The app's one back-off. The gaps double, because a call that missed its deadline may still be
  * in the library's queue, and each retry joins it there.
  */
-export function createRetry(clock: Clock, tryAgain: () => void): Retry {
+export function createRetry(
+  clock: Clock,
+  tryAgain: () => void,
+  { longestGapMs = LONGEST_GAP_MS } = {},
+): Retry {
   let gapMs = FIRST_GAP_MS;
   let callOff: (() => void) | null = null;
 
@@ -22,7 +26,7 @@ export function createRetry(clock: Clock, tryAgain: () => void): Retry {
     later() {
       callOff ??= clock.after(gapMs, () => {
         callOff = null;
-        gapMs = Math.min(gapMs * 2, LONGEST_GAP_MS);
+        gapMs = Math.min(gapMs * 2, longestGapMs);
         tryAgain();
       });
     },

@@ -28,6 +28,8 @@ export type TrainerEvents = {
   move: Move;
   screenRequest: ScreenRequest;
   resetAll: undefined;
+  /** The wall clock has leapt ahead: it was set forward, or the phone has slept. */
+  clockLeap: undefined;
   /** React is gone while the app lives on, as when Android destroys its activity. */
   unmount: undefined;
 };

@@ -22,7 +22,10 @@ export type Permission = "granted" | "undetermined" | "denied" | "unknown";
 /** What the cues report about themselves, for the Timer to show. */
 export interface CueHealth {
   readonly schedulingFailed: boolean;
-  readonly soundFailed: boolean;
+  readonly toneFailed: boolean;
+  readonly voiceFailed: boolean;
+  /** Android has ended the service during this workout. */
+  readonly wasStoppedBySystem: boolean;
   /** Whether a locked phone would give all the cues that are switched on. */
   readonly isReadyForPocket: boolean;
 }
@@ -35,7 +38,7 @@ export interface UndoableSkip {
 export interface TrainerState extends Saved, CueHealth {
   readonly loading: { status: "pending" | "ready" } | { status: "failed"; cause: string };
   /** Stays `failed` through the retries, until one works. */
-  readonly saving: "done" | "busy" | "failed";
+  readonly saving: "done" | "failed";
   /** What the screens show. It stands still in the background, so nothing renders there. */
   readonly elapsedSec: number;
   readonly undoableSkips: readonly UndoableSkip[];
@@ -48,9 +51,6 @@ export interface TrainerState extends Saved, CueHealth {
 
 export const liveWorkoutId = ({ session }: Saved): string | null =>
   isLive(session) ? session.workoutId : null;
-
-export const hasReturned = (next: TrainerState, previous: TrainerState): boolean =>
-  next.isForeground && !previous.isForeground;
 
 export const FIRST_LAUNCH: Saved = {
   completions: {},
@@ -68,7 +68,9 @@ export const INITIAL_STATE: TrainerState = {
   isForeground: true,
   permission: null,
   schedulingFailed: false,
-  soundFailed: false,
+  toneFailed: false,
+  voiceFailed: false,
+  wasStoppedBySystem: false,
   isReadyForPocket: false,
   toasts: [],
 };

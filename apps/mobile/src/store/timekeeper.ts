@@ -9,7 +9,7 @@ import type { Move, MoveKind, TrainerEvents } from "./events";
 import { withCompletionOf } from "./progress-changes";
 import type { TrainerState, UndoableSkip } from "./state";
 
-/** The two clocks drift a little by themselves; more than this is a clock that was set back. */
+/** The two clocks drift a little by themselves; more than this is a clock that was set. */
 const CLOCK_TOLERANCE_MS = 2000;
 const UNDO_FOR_MS = 8000;
 
@@ -49,14 +49,15 @@ export function createTimekeeper(
 ): Timekeeper {
   const { getState, setState } = state;
   const setAlarm = createAlarm(clock, catchUp);
-  let lastOffset = -Infinity;
+  let lastOffset = clock.now() - clock.monotonic();
 
-  function readClock(): { now: number; setBackMs: number } {
+  /** The leap is negative for a clock that was set back. */
+  function readClock(): { now: number; leapMs: number } {
     const now = clock.now();
     const offset = now - clock.monotonic();
-    const lostMs = Math.round(lastOffset - offset);
+    const gainedMs = Math.round(offset - lastOffset);
     lastOffset = offset;
-    return { now, setBackMs: lostMs > CLOCK_TOLERANCE_MS ? lostMs : 0 };
+    return { now, leapMs: Math.abs(gainedMs) > CLOCK_TOLERANCE_MS ? gainedMs : 0 };
   }
 
   function shownSeconds(session: ActiveSession | null, now: number): number {
@@ -88,8 +89,8 @@ export function createTimekeeper(
   }
 
   function catchUp(): number {
-    const { now, setBackMs } = readClock();
-    transform("clock", now, (session) => followClock(session, now, setBackMs));
+    const { now, leapMs } = readClock();
+    transform("clock", now, (session) => followClock(session, now, -leapMs));
     transform("timeUp", now, finishIfDue);
     const { session, elapsedSec: shown, undoableSkips: skips } = getState();
     const elapsedSec = shownSeconds(session, now);
@@ -98,6 +99,7 @@ export function createTimekeeper(
       setState({ elapsedSec, undoableSkips });
     }
     waitForNextChange(now);
+    if (leapMs > 0) events.emit("clockLeap");
     return now;
   }
 

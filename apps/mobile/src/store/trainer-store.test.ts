@@ -7,12 +7,15 @@ import { phone } from "@/test/phone/phone";
 
 import { createTrainerStore } from "./trainer-store";
 
-test("the store keeps its own time, with no cues attached", async () => {
+test("the store keeps its own time and finishes in the background, with no cues attached", async () => {
   phone.startProcess();
   const { state, actions } = createTrainerStore(createClock());
   actions.start("w01d1");
   await phone.pass(MINUTE);
   expect(state.getState().elapsedSec).toBe(60);
+  phone.system.hold("the runner's music", true);
+  phone.lock();
+  actions.setForeground(false);
   await phone.pass(29 * MINUTE);
   expect(state.getState().completions).toHaveProperty("w01d1");
 });
@@ -47,6 +50,16 @@ test.each(["discard", "resetTimer", "pause", "markComplete", "start", "undoSkip"
     expect(state.getState().completions.w01d1.markedManually).toBe(false);
   },
 );
+
+test.each([
+  [200, "running"],
+  [400, "finished"],
+])("a Skip %i ms after the last run has ended leaves the workout %s", async (ms, expected) => {
+  const { state, actions } = await launchAndStart("w05d3");
+  await phone.pass(25 * MINUTE + ms);
+  actions.skip();
+  expect(state.getState().session.state).toBe(expected);
+});
 
 test("a workout begun at 23:50 is one completion of 1,800 s", async () => {
   jest.setSystemTime(new Date(2027, 0, 6, 23, 50));

@@ -114,7 +114,12 @@ export function createTrainerStore(clock: Clock): TrainerStore {
     },
     pause: () => tap("pause", "pause", timer.pause),
     resume: () => tap("pause", "resume", timer.resume),
-    skip: () => tap("skip", "skip", timer.skip),
+    skip: () =>
+      tap("skip", "skip", (session, now) => {
+        // Then it was aimed at the interval that has just ended by itself.
+        const isTooLate = timer.sinceBoundaryMs(session, now) < TOUCH_GUARD_MS;
+        return isTooLate ? session : timer.skip(session, now);
+      }),
     undoSkip: () =>
       tap("undo", "undo", (session) => {
         const last = getState().undoableSkips.at(-1);

@@ -5,6 +5,8 @@ import validateAndroidChannel from "react-native-notify-kit/dist/validators/vali
 import validateNotification from "react-native-notify-kit/dist/validators/validateNotification.js";
 
 import type { Bridge } from "./bridge";
+import type { NotificationCentre } from "./notification-centre";
+import type { PermissionSystem } from "./permission-system";
 import { IS_ANDROID, type System } from "./system";
 
 /** The library holds its first headless task back this long. */
@@ -24,9 +26,14 @@ export class AndroidService {
   isExpoGo = false;
   /** The call answers, and nothing starts. */
   failsSilently = false;
+  isChannelBlocked = false;
   /** What would have ended the process, or failed for want of a native module. */
   readonly crashes: string[] = [];
 
+  /** What the library keeps from the start of a service until its stop, or its task's end. */
+  private firstCard: Notification | null = null;
+  /** One that was refused does not appear when the permission comes. */
+  private wasCardAllowed = false;
   private task: (() => Promise<void>) | null = null;
   private listeners: Partial<Record<"front" | "back", (event: Event) => unknown>> = {};
   private readonly channels = new Set<string>();
@@ -37,6 +44,8 @@ export class AndroidService {
   constructor(
     private readonly system: System,
     private readonly bridge: Bridge,
+    private readonly permission: PermissionSystem,
+    private readonly notifications: NotificationCentre,
   ) {}
 
   /** Android ignores the wake lock of an app that has no service. */
@@ -52,7 +61,10 @@ export class AndroidService {
       await this.task?.();
       this.openTasks -= 1;
       // Whichever service is running by then.
-      this.system.soon(() => this.set({ card: null }));
+      this.system.soon(() => {
+        this.firstCard = null;
+        this.set({ card: null });
+      });
     };
     const delayMs = this.hasRunTask ? 0 : FIRST_TASK_MS;
     this.hasRunTask = true;
@@ -64,7 +76,10 @@ export class AndroidService {
       throw new Error("ForegroundServiceStartNotAllowed");
     if (!this.channels.has(String(card.android?.channelId))) this.crashes.push("no channel");
     if (this.failsSilently || !card.android?.asForegroundService) return;
-    if (!this.card) this.startTask();
+    if (this.firstCard && !this.isStarted) return void this.crashes.push("no startForeground");
+    if (!this.firstCard) this.startTask();
+    this.firstCard ??= card;
+    this.wasCardAllowed = this.isAllowed && !this.isChannelBlocked;
     this.set({ card, isStarted: true });
     this.send({ type: EventType.DELIVERED, detail: {} });
   }
@@ -78,7 +93,9 @@ export class AndroidService {
 
   press(title: string): void {
     const button = this.card?.android?.actions?.find((action) => action.title === title);
-    if (!button) throw new Error(`The lock screen has no ${title} button`);
+    // As Android 16 does.
+    const isFolded = this.notifications.onShow.size > 0 && !this.card?.android?.colorized;
+    if (!button || isFolded) throw new Error(`The lock screen has no ${title} button`);
     if (this.card?.android?.autoCancel) this.crashes.push("the button took the card away");
     this.system.stir();
     this.send({ type: EventType.ACTION_PRESS, detail: { pressAction: button.pressAction } });
@@ -91,13 +108,42 @@ export class AndroidService {
     this.system.setForeground(true);
   }
 
+  /** The library posts it again, as it first was, and tells no one. */
+  swipeCardAway(): void {
+    this.card &&= this.firstCard;
+  }
+
+  /** As with Restricted battery use. Neither the library nor JS is told. */
+  stopBySystem(): void {
+    this.set({ card: null, isStarted: false });
+  }
+
+  /** It is sent at once, on the thread that all the library's calls pass. Only its answer waits. */
+  private stop(): Promise<void> {
+    const send = (): void => {
+      this.firstCard = null;
+      this.system.soon(() => this.set({ card: null, isStarted: false }), STOPPING_MS);
+    };
+    return this.bridge.callInOrder("stopForegroundService", send);
+  }
+
+  private get isAllowed(): boolean {
+    return this.permission.state === "granted";
+  }
+
   dropWakeLock(): void {
     this.set({ isLockHeld: false });
   }
 
   endProcess(): void {
     this.set({ card: null, isStarted: false, isLockHeld: false });
-    Object.assign(this, { task: null, listeners: {}, openTasks: 0, hasRunTask: false });
+    Object.assign(this, {
+      firstCard: null,
+      task: null,
+      listeners: {},
+      openTasks: 0,
+      hasRunTask: false,
+    });
     DeviceEventEmitter.removeAllListeners("backgroundTimer");
   }
 
@@ -114,14 +160,19 @@ export class AndroidService {
         bridge.call("createChannel", () => this.channels.add(validateAndroidChannel(channel).id)),
       displayNotification: (card: Notification) =>
         bridge.call("displayNotification", () => this.display(validateNotification(card))),
-      stopForegroundService: () =>
-        bridge.call("stopForegroundService", () =>
-          this.system.soon(() => this.set({ card: null, isStarted: false }), STOPPING_MS),
+      stopForegroundService: () => this.stop(),
+      getDisplayedNotifications: () =>
+        bridge.call("getDisplayedNotifications", () =>
+          this.card && this.wasCardAllowed ? [{ id: this.card.id }] : [],
         ),
+      getNotificationSettings: () =>
+        bridge.call("getNotificationSettings", () => ({
+          authorizationStatus: Number(this.isAllowed),
+        })),
+      isChannelBlocked: () => bridge.call("isChannelBlocked", () => this.isChannelBlocked),
       registerForegroundService: (task: () => Promise<void>) => (this.task = task),
       onBackgroundEvent: (listener: () => unknown) => (this.listeners.back = listener),
-      onForegroundEvent: (listener: () => unknown) =>
-        bridge.ask("onForegroundEvent", () => (this.listeners.front = listener)),
+      onForegroundEvent: (listener: () => unknown) => (this.listeners.front = listener),
     });
   }
 
@@ -133,24 +184,23 @@ export class AndroidService {
   }
 
   get backgroundTimer(): object {
-    const { bridge, system } = this;
+    const { system } = this;
     const { process } = system;
     return this.linked({
-      start: () =>
-        bridge.command("takeWakeLock", () => {
-          this.set({ isLockHeld: true });
-          system.soon(() =>
-            system.runInApp(process, () => DeviceEventEmitter.emit("backgroundTimer")),
-          );
-        }),
-      stop: () => bridge.command("releaseWakeLock", () => this.dropWakeLock()),
+      start: () => {
+        this.set({ isLockHeld: true });
+        system.soon(() =>
+          system.runInApp(process, () => DeviceEventEmitter.emit("backgroundTimer")),
+        );
+      },
+      stop: () => this.dropWakeLock(),
       setTimeout: (callback: () => void, ms: number) => {
         const id = (this.timerCount += 1);
         this.timers.add(id);
         // The native timer cannot be called off, so it wakes JS even after clearTimeout.
         const fire = (): void =>
           system.runInApp(process, () => this.timers.delete(id) && callback());
-        bridge.command("postDelayed", () => this.postDelayed(fire, performance.now() + ms));
+        this.postDelayed(fire, performance.now() + ms);
         return id;
       },
       clearTimeout: (id: number) => this.timers.delete(id),

@@ -1,6 +1,7 @@
 import type { AudioMode, AudioPlayerOptions } from "expo-audio";
 
 import type { Bridge } from "./bridge";
+import { INSTALLED } from "./installed-sources";
 import { Player, type Room } from "./player";
 import { IS_ANDROID, type System } from "./system";
 
@@ -8,9 +9,12 @@ import { IS_ANDROID, type System } from "./system";
 export class AudioSystem implements Room {
   players: Player[] = [];
   playedMs = 0;
-  /** Whether the music was ever paused or lowered. */
-  wasMusicDisturbed = false;
-  /** Android's audio focus. A request made in a call waits, and is granted when the call ends. */
+  loadMs: (source: string) => number = () => 25;
+  /** Whether the music was ever paused. */
+  wasMusicStopped = false;
+  /** Each time that the music was low. One that lasts has no end. */
+  readonly dips: { from: number; to: number }[] = [];
+  /** Android's audio focus. One that is `waiting` is granted when the call ends. */
   focus: "none" | "waiting" | "held" = "none";
 
   private mode: Partial<AudioMode> = {};
@@ -19,6 +23,7 @@ export class AudioSystem implements Room {
   constructor(
     private readonly system: System,
     private readonly bridge: Bridge,
+    private readonly hasService: () => boolean,
   ) {}
 
   get playing(): string[] {
@@ -34,8 +39,31 @@ export class AudioSystem implements Room {
     return this.players.find((player) => player.source === source);
   }
 
+  private setFocus(focus: AudioSystem["focus"]): void {
+    const [dip, now] = [this.dips.at(-1), this.system.now()];
+    if (dip && this.focus === "held") dip.to = now;
+    if (focus === "held") this.dips.push({ from: now, to: Infinity });
+    this.focus = focus;
+  }
+
+  private requestFocus(): void {
+    const { isInCall, isForeground } = this.system;
+    // From Android 15, only an app that is in front or has a service is given it.
+    if (this.focus === "held" || !(isForeground || this.hasService())) return;
+    if (!isInCall) this.setFocus("held");
+    else if (INSTALLED.acceptsDelayedFocus) this.setFocus("waiting");
+  }
+
+  private releaseFocus(): void {
+    const isKept = this.focus === "waiting" && INSTALLED.keepsLostFocus;
+    if (this.playing.length === 0 && !isKept) this.setFocus("none");
+  }
+
   admit(): void {
     if (!IS_ANDROID && this.system.isInCall) throw new Error("Session activation failed");
+    const { interruptionMode } = this.mode;
+    if (IS_ANDROID && interruptionMode === "duckOthers") this.requestFocus();
+    else if (interruptionMode !== "mixWithOthers") this.wasMusicStopped = true;
   }
 
   isAudible(): boolean {
@@ -46,37 +74,38 @@ export class AudioSystem implements Room {
     return IS_ANDROID || this.system.isForeground || this.mode.shouldPlayInBackground === true;
   }
 
-  noteStart(): void {
-    if (this.mode.interruptionMode === "mixWithOthers") return;
-    this.wasMusicDisturbed = true;
-    if (IS_ANDROID && this.focus === "none") this.focus = this.system.isInCall ? "waiting" : "held";
+  notePause(): void {
+    if (INSTALLED.pauseReleasesFocus) this.releaseFocus();
   }
 
   noteStop(playedMs: number): void {
     this.playedMs += playedMs;
-    if (this.focus === "held" && this.playing.length === 0) this.focus = "none";
+    this.releaseFocus();
   }
 
   /** Only iOS pauses the app's players for it. */
   unplugHeadphones(): void {
-    if (!IS_ANDROID) this.players.forEach((player) => player.stop());
+    if (!IS_ANDROID) this.players.forEach((player) => player.playing && player.stop());
   }
 
-  /** A mixing Android player holds no audio focus, so it is not told of a call. */
+  /** An Android app that holds no focus is not told of a call. */
   interrupt(): void {
-    this.interrupted = IS_ANDROID ? [] : this.players.filter((player) => player.playing);
-    this.interrupted.forEach((player) => player.stop());
+    if (IS_ANDROID && this.focus !== "held") return;
+    if (IS_ANDROID) this.setFocus("waiting");
+    this.interrupted = this.players.filter((player) => player.playing);
+    this.interrupted.forEach((player) => (IS_ANDROID ? player.pause() : player.stop()));
   }
 
   endInterruption(shouldResume: boolean): void {
-    if (this.focus === "waiting") this.focus = "held";
-    for (const player of this.interrupted.splice(0)) if (shouldResume) player.sound();
+    const resumes = IS_ANDROID ? this.focus === "waiting" : shouldResume;
+    if (this.focus === "waiting") this.setFocus("held");
+    for (const player of this.interrupted.splice(0)) if (resumes) player.sound();
   }
 
   endProcess(): void {
     this.players.splice(0).forEach((player) => player.stop(null));
     this.interrupted = [];
-    this.focus = "none";
+    this.setFocus("none");
     this.mode = {};
   }
 

@@ -63,7 +63,10 @@ export class NotificationCentre {
 
   private schedule(request: Request): void {
     const { date, seconds } = (request.trigger as Trigger) ?? {};
-    if (date === undefined && seconds === undefined) return void this.deliver(request);
+    if (date === undefined && seconds === undefined) {
+      if (!IS_ANDROID) this.cancel(request.identifier);
+      return void this.deliver(request);
+    }
     // Each system drops the milliseconds of the other's kind of trigger.
     const whole = (ms: number, keeps: boolean): number => (keeps ? ms : ms - (ms % 1000));
     const waitMs = date
@@ -134,9 +137,8 @@ export class NotificationCentre {
       this.bridge.call("setNotificationChannel", () =>
         this.channels.set(id, this.channels.get(id) ?? channel),
       ),
-    setNotificationHandler: (handler: Expo.NotificationHandler) =>
-      this.bridge.ask("setNotificationHandler", () => (this.handler = handler)),
+    setNotificationHandler: (handler: Expo.NotificationHandler) => (this.handler = handler),
     addNotificationResponseReceivedListener: (listener: () => void) =>
-      this.bridge.ask("addResponseListener", () => this.tapListeners.push(listener)),
+      this.tapListeners.push(listener),
   };
 }

@@ -1,6 +1,7 @@
 import { AndroidService } from "./android-service";
 import { AudioSystem } from "./audio-system";
 import { Bridge } from "./bridge";
+import { INSTALLED } from "./installed-sources";
 import { NotificationCentre } from "./notification-centre";
 import { PermissionSystem } from "./permission-system";
 import { SpeechEngine } from "./speech-engine";
@@ -13,15 +14,21 @@ class Phone {
   readonly bridge = new Bridge(this.system);
   readonly permission = new PermissionSystem(this.system, this.bridge);
   readonly notifications = new NotificationCentre(this.system, this.bridge, this.permission);
-  readonly audio = new AudioSystem(this.system, this.bridge);
+  readonly service = new AndroidService(
+    this.system,
+    this.bridge,
+    this.permission,
+    this.notifications,
+  );
+  readonly audio = new AudioSystem(this.system, this.bridge, () => this.service.card !== null);
   readonly speech = new SpeechEngine(this.system, this.bridge, this.audio);
-  readonly service = new AndroidService(this.system, this.bridge);
   readonly storage = new Storage(this.system, this.bridge);
   /** What the app has written to the phone's log. */
   readonly warnings: string[] = [];
   readonly pagesOpened: string[] = [];
   keepAwakeCount = 0;
-  reloadCount = 0;
+  /** Android's setting, which stops React Native's Vibration and not a notification's. */
+  isMediaVibrationOn = true;
 
   now = (): number => this.system.now();
   pass = (ms: number): Promise<void> => this.system.pass(ms);
@@ -29,10 +36,11 @@ class Phone {
   lock = (): void => this.system.setForeground(false);
   unlock = (): void => this.system.setForeground(true);
 
-  startProcess(): void {
+  /** Android starts one with no activity to deliver an event, such as a press on an old card. */
+  startProcess({ hasActivity = true } = {}): void {
     this.kill();
     this.system.process = {};
-    this.system.isForeground = true;
+    this.system.isForeground = hasActivity;
     this.system.stir();
   }
 
@@ -52,10 +60,11 @@ class Phone {
     if (IS_ANDROID) this.notifications.loseAlarms();
   }
 
-  /** Android destroys the activity, and JS lives on. A test that shows screens unmounts them too. */
+  /** This or Back destroys the activity, and JS lives on. A test with screens unmounts them too. */
   swipeAway(): void {
     this.lock();
     this.service.dropWakeLock();
+    if (!INSTALLED.speechEndsWithActivity && !this.service.isExpoGo) return;
     this.speech.cutOff();
     this.speech.isShutDown = true;
   }
@@ -94,11 +103,9 @@ class Phone {
   /** React Native's Vibration on Android. */
   vibrate(pattern: number[]): void {
     const { system } = this;
-    this.bridge.command("vibrate", () => {
-      const isAllowed = system.isForeground || (IS_ANDROID && this.service.card !== null);
-      const isDropped = system.isSilenced && pattern.length <= 3;
-      if (isAllowed && !isDropped) system.perceive("vibration", pattern.join(), "app");
-    });
+    const isAllowed = system.isForeground || (IS_ANDROID && this.service.card !== null);
+    const isDropped = !this.isMediaVibrationOn || (system.isSilenced && pattern.length <= 3);
+    if (isAllowed && !isDropped) system.perceive("vibration", pattern.join(), "app");
   }
 
   /** What of one kind has reached the runner, from `since` on. */

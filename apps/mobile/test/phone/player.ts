@@ -4,16 +4,21 @@ import type { Bridge } from "./bridge";
 import { IS_ANDROID, type System, type Timer } from "./system";
 
 const TONE_MS = 480;
+const QUIET_TRACK_MS = 10_000;
+/** From play() to the sound, once it has loaded. */
+export const PLAYER_START_MS = 20;
 /** Keeps the status events off the whole seconds on which cues fall, which would flatter them. */
 const FIRST_STATUS_MS = 237;
 
 /** What a player needs from the audio system. */
 export interface Room {
-  /** Throws if the session cannot start. */
+  /** How long a player needs the first time that it plays a source. */
+  loadMs(source: string): number;
+  /** Asks for Android's focus. Throws if iOS's session cannot start. */
   admit(): void;
   isAudible(): boolean;
   allowsAudioNow(): boolean;
-  noteStart(player: Player): void;
+  notePause(): void;
   noteStop(playedMs: number): void;
 }
 
@@ -28,6 +33,8 @@ export class Player {
   private positionMs = 0;
   private startedAt = 0;
   private playWhenReady = false;
+  private isLoaded: boolean;
+  private starting: Timer | undefined;
   private timers: Timer[] = [];
   private readonly listeners: ((status: Partial<AudioStatus>) => void)[] = [];
   private readonly process: object | null;
@@ -40,24 +47,23 @@ export class Player {
     private readonly options: AudioPlayerOptions,
   ) {
     this.process = system.process;
+    // A tone has loaded long before its first cue. The loop is needed at once.
+    this.isLoaded = !this.isQuiet;
   }
 
   addListener(_event: string, listener: (status: Partial<AudioStatus>) => void): void {
     this.listeners.push(listener);
   }
 
-  private status(): Partial<AudioStatus> {
+  get currentStatus(): Partial<AudioStatus> {
     const playedMs = this.playing ? this.system.now() - this.startedAt : 0;
     const currentTime = (this.positionMs + playedMs) / 1000;
-    return { playing: this.playing, isBuffering: this.trouble === "buffering", currentTime };
-  }
-
-  get currentStatus(): Partial<AudioStatus> {
-    return this.bridge.ask("currentStatus", () => this.status());
+    const isBuffering = this.trouble === "buffering" || this.starting !== undefined;
+    return { playing: this.playing, isBuffering, currentTime };
   }
 
   private emit(extra: Partial<AudioStatus> = {}): void {
-    const status = { ...this.status(), ...extra };
+    const status = { ...this.currentStatus, ...extra };
     const tell = (): void => this.listeners.forEach((listener) => listener(status));
     this.system.soon(() => this.system.runInApp(this.process, tell));
   }
@@ -70,25 +76,41 @@ export class Player {
     }, afterMs);
   }
 
-  /** Starts the sound, as play() does and as iOS does by itself after a call. */
-  sound(): void {
-    const isSpent = !this.loop && this.positionMs >= TONE_MS;
-    if (this.playing || this.trouble || isSpent || !this.room.allowsAudioNow()) return;
+  private get isQuiet(): boolean {
+    return this.source === "heartbeat";
+  }
+
+  private get leftMs(): number {
+    return this.loop ? Infinity : (this.isQuiet ? QUIET_TRACK_MS : TONE_MS) - this.positionMs;
+  }
+
+  private begin(): void {
+    this.starting = undefined;
+    this.isLoaded = true;
     this.playing = true;
     this.startedAt = this.system.now();
     this.system.hold(this, true);
-    this.room.noteStart(this);
     this.emit();
     this.report(FIRST_STATUS_MS);
     if (this.loop) return;
     const end = (): void => this.stop({ didJustFinish: true });
-    this.timers[1] = this.system.nativeTimeout(end, TONE_MS - this.positionMs);
-    if (this.volume === 0 || !this.room.isAudible()) return;
+    this.timers[1] = this.system.nativeTimeout(end, this.leftMs);
+    if (this.isQuiet || this.volume === 0 || !this.room.isAudible()) return;
     this.system.perceive("tone", this.positionMs > 0 ? `${this.source} tail` : this.source, "app");
+  }
+
+  /** Starts the sound, as play() does and as either system does by itself after a call. */
+  sound(): void {
+    const isUnderWay = this.playing || this.starting;
+    if (isUnderWay || this.trouble || this.leftMs <= 0 || !this.room.allowsAudioNow()) return;
+    const loadMs = this.isLoaded ? 0 : this.room.loadMs(this.source);
+    this.starting = this.system.nativeTimeout(() => this.begin(), PLAYER_START_MS + loadMs);
   }
 
   /** Stops the sound, as the system does. With null, no event tells of it. */
   stop(extra: Partial<AudioStatus> | null = {}): void {
+    clearTimeout(this.starting);
+    this.starting = undefined;
     if (!this.playing) return;
     const playedMs = this.system.now() - this.startedAt;
     this.timers.forEach(clearTimeout);
@@ -120,23 +142,25 @@ export class Player {
   }
 
   pause(): void {
-    this.bridge.command("pause", () => {
-      this.playWhenReady = false;
-      this.stop();
-    });
+    this.playWhenReady = false;
+    this.stop();
+    this.room.notePause();
   }
 
   /** ExoPlayer is still set to play when a clip ends, so a seek or a new source starts it again. */
   private moveTo(positionMs: number): void {
-    const goesOn = this.playing || (IS_ANDROID && this.playWhenReady);
+    const goesOn = this.playing || this.starting || (IS_ANDROID && this.playWhenReady);
     this.stop(null);
     this.positionMs = positionMs;
     if (goesOn) this.sound();
   }
 
   replace(): void {
-    this.bridge.command("replace", () => {
+    this.bridge.ask("replace", () => {
       this.trouble = null;
+      this.isLoaded = false;
+      // It throws away a load in progress.
+      if (!this.playing) this.stop();
       this.moveTo(0);
     });
   }

@@ -5,19 +5,25 @@ import type { Bridge } from "./bridge";
 import { IS_ANDROID, type System, type Timer } from "./system";
 
 /** A slow voice: about 130 words a minute. */
-const speakingMs = (words: string): number => 200 + words.length * 75;
+export const speakingMs = (words: string): number => 200 + words.length * 75;
+export const SPEECH_START_MS = 40;
 
 interface Utterance {
   readonly words: string;
   readonly options: SpeechOptions;
   readonly process: object | null;
+  hasBegun: boolean;
 }
 
 export class SpeechEngine {
-  /** A dead engine calls nothing back. */
+  /** With no working engine, Android reports an error and iOS nothing. */
   isDead = false;
-  /** As Android's is with the activity. Only a new JS runtime revives it. */
+  /** As Android's is once it has been shut down. It calls nothing back. */
   isShutDown = false;
+  /** The next utterance sticks at this point, and all later ones wait behind it until a stop. */
+  stallsAt: "start" | "end" | null = null;
+  /** Until then words wait for the engine, where no stop reaches them. */
+  wakesAt = 0;
   /** The utterances that were begun and not finished. */
   readonly cutShort: string[] = [];
   lastEndedAt = -Infinity;
@@ -31,20 +37,26 @@ export class SpeechEngine {
     private readonly audio: AudioSystem,
   ) {}
 
-  private get isMute(): boolean {
-    return this.isDead || this.isShutDown || (!IS_ANDROID && this.system.isInCall);
+  private tell(
+    { process, options }: Utterance,
+    event: "onStart" | "onDone" | "onStopped" | "onError",
+  ): void {
+    const callback = options[event] as ((error: Error) => void) | undefined;
+    this.system.soon(() => this.system.runInApp(process, () => callback?.(new Error())));
   }
 
-  private tell({ process, options }: Utterance, event: "onStart" | "onDone" | "onStopped"): void {
-    const callback = options[event] as (() => void) | undefined;
-    this.system.soon(() => this.system.runInApp(process, () => callback?.()));
+  private stalls(point: "start" | "end"): boolean {
+    if (this.stallsAt !== point) return false;
+    this.stallsAt = null;
+    return true;
   }
 
-  private sayNext(): void {
-    const [utterance] = this.queue;
-    if (!utterance) return;
+  private begin(utterance: Utterance): void {
+    if (this.isDead || (!IS_ANDROID && this.system.isInCall) || this.stalls("start")) return;
+    utterance.hasBegun = true;
     if (this.audio.isAudible()) this.system.perceive("words", utterance.words, "app");
     this.tell(utterance, "onStart");
+    if (this.stalls("end")) return;
     this.timer = this.system.nativeTimeout(() => {
       this.queue.shift();
       this.lastEndedAt = this.system.now();
@@ -53,27 +65,42 @@ export class SpeechEngine {
     }, speakingMs(utterance.words));
   }
 
-  /** Silences it with no word to the app, as a call does on iOS. Returns what was lost. */
+  private sayNext(): void {
+    const [utterance] = this.queue;
+    if (!utterance) return;
+    this.timer = this.system.nativeTimeout(() => this.begin(utterance), SPEECH_START_MS);
+  }
+
+  /** A call on iOS. The library ignores it, so the utterance stays in the queue, unfinished. */
+  interrupt(): void {
+    clearTimeout(this.timer);
+  }
+
+  /** Empties the queue with no word to the app. Returns what was lost. */
   cutOff(): Utterance[] {
     clearTimeout(this.timer);
-    if (this.queue[0]) this.cutShort.push(this.queue[0].words);
+    if (this.queue[0]?.hasBegun) this.cutShort.push(this.queue[0].words);
     return this.queue.splice(0);
+  }
+
+  private speak(words: string, options: SpeechOptions): void {
+    if (options.language !== (IS_ANDROID ? "en" : "en-US")) throw new Error("Unknown language");
+    const utterance = { words, options, process: this.system.process, hasBegun: false };
+    const asleepMs = this.wakesAt - this.system.now();
+    if (asleepMs > 0) this.system.soon(() => this.speak(words, options), asleepMs);
+    else if (IS_ANDROID && this.isDead) this.tell(utterance, "onError");
+    else if (!this.isShutDown && this.queue.push(utterance) === 1) this.sayNext();
   }
 
   /** What stands in for the functions of expo-speech. */
   readonly api = {
     speak: (words: string, options: SpeechOptions) =>
-      this.bridge.command("speak", () => {
-        if (options.language !== (IS_ANDROID ? "en" : "en-US")) throw new Error("Unknown language");
-        if (this.isMute) return;
-        if (this.queue.push({ words, options, process: this.system.process }) === 1) this.sayNext();
-      }),
+      this.bridge.command("speak", () => this.speak(words, options)),
     // Native calls keep their order, so a stop never overtakes the words that follow it.
     stop: async () =>
       this.bridge.command("stopSpeaking", () =>
         this.cutOff().forEach((utterance) => this.tell(utterance, "onStopped")),
       ),
-    getAvailableVoicesAsync: () =>
-      this.isDead ? new Promise(() => {}) : this.bridge.call("getAvailableVoicesAsync", () => []),
+    getAvailableVoicesAsync: () => this.bridge.call("getAvailableVoicesAsync", () => []),
   };
 }

@@ -1,4 +1,5 @@
 import type { Bridge, Fault } from "./bridge";
+import { INSTALLED } from "./installed-sources";
 import { IS_ANDROID, type System } from "./system";
 
 type Call = "getItem" | "setItem" | "removeItem";
@@ -92,14 +93,30 @@ export class Storage {
   private writeOnIos(key: string, text: string | null, touchDisk: () => void): void {
     const before = this.inMemory(key);
     if (before === null && text === null) return;
-    if (hasOwnFile(text)) touchDisk();
+    const staysInFile = hasOwnFile(before) && text !== null && !INSTALLED.movesShortTextOutOfFile;
+    const goesToFile = hasOwnFile(text) || staysInFile;
+    if (goesToFile) touchDisk();
     // The old file is replaced or deleted before the manifest is written. Deleting needs no room.
-    if (hasOwnFile(before)) this.putOnDisk(key, hasOwnFile(text) ? text : null);
-    if (hasOwnFile(before) && hasOwnFile(text)) return;
+    if (hasOwnFile(before)) this.putOnDisk(key, goesToFile ? text : null);
+    if (hasOwnFile(before) && goesToFile) return;
     this.unwritten.set(key, text);
     touchDisk();
     this.unwritten.forEach((changed, changedKey) => this.putOnDisk(changedKey, changed));
     this.unwritten.clear();
+  }
+
+  /** RNCAsyncStorage.mm:590-609. */
+  private get(key: string, touchDisk: () => void): string | null {
+    const text = this.inMemory(key);
+    try {
+      touchDisk();
+    } catch (error) {
+      const isForgotten = !IS_ANDROID && hasOwnFile(text) && INSTALLED.forgetsUnreadableFile;
+      if (isForgotten) this.unwritten.set(key, null);
+      throw error;
+    }
+    // AsyncStorage.native.ts answers null for an empty text.
+    return text || null;
   }
 
   private write(call: Call, key: string, text: string | null): Promise<void> {
@@ -112,12 +129,7 @@ export class Storage {
 
   /** What stands in for AsyncStorage. */
   readonly api = {
-    getItem: (key: string) =>
-      this.enqueue("getItem", key, (touchDisk) => {
-        touchDisk();
-        // AsyncStorage.native.ts answers null for an empty text.
-        return this.inMemory(key) || null;
-      }),
+    getItem: (key: string) => this.enqueue("getItem", key, (touchDisk) => this.get(key, touchDisk)),
     setItem: (key: string, text: string) => this.write("setItem", key, text),
     removeItem: (key: string) => this.write("removeItem", key, null),
   };

@@ -47,8 +47,7 @@ test("a check that fails on a return leaves the grant, and the notifications", a
 
 test("a stale answer that lands after the grant changes nothing", async () => {
   phone.permission.state = "undetermined";
-  phone.bridge.latencyMs = () =>
-    phone.bridge.calls.at(-1)?.name === "getPermissionsAsync" ? 2000 : 0;
+  phone.bridge.latencyMs = (name) => (name === "getPermissionsAsync" ? 2000 : 0);
   await launchAndStart("w01d1");
   await phone.pass(2010);
   expect(phone.notifications.pending.size).toBe(18);

@@ -1,13 +1,13 @@
 import type { Edge, Outcome } from "@/src/lib/edge";
 import { isUncovered } from "@/src/lib/foreground";
-import { hasReturned, type Permission } from "@/src/store/state";
+import type { Permission } from "@/src/store/state";
 import type { TrainerStore } from "@/src/store/trainer-store";
 
 import type { Notifications } from "./domain/ports";
 
 /** How often Start looks whether the prompt that it waits for is really on the screen. */
 const LOOK_FOR_PROMPT_MS = 2000;
-const PROMPT_DEADLINE_MS = 60 * 60_000;
+const PROMPT_LASTS_MS = 60 * 60_000;
 
 /** Keeps the store's permission current. Returns a function that asks for it, if it is lacking. */
 export function watchPermission(
@@ -33,24 +33,20 @@ export function watchPermission(
   }
 
   /** Waits as long as the runner takes over the prompt, but not for one that never shows. */
-  const ask = (): Promise<void> =>
-    new Promise((resolve) => {
-      let stopLooking = clock.after(LOOK_FOR_PROMPT_MS, function look() {
-        if (isUncovered()) resolve();
-        else stopLooking = clock.after(LOOK_FOR_PROMPT_MS, look);
-      });
-      const limits = { deadlineMs: PROMPT_DEADLINE_MS };
-      void attempt("ask for permission", notifications.requestPermission, limits).then((answer) => {
-        // The runner's own answer is newer than any check that is under way.
-        record((questionCount += 1), answer);
-        stopLooking();
-        resolve();
-      });
-    });
+  async function ask(): Promise<void> {
+    const answer = attempt("ask for permission", notifications.requestPermission, PROMPT_LASTS_MS);
+    // The runner's own answer is newer than any check that is under way.
+    void answer.then((outcome) => record((questionCount += 1), outcome));
+    let isOver = false;
+    while (!isOver) {
+      const look = clock.wait(LOOK_FOR_PROMPT_MS).then(isUncovered);
+      isOver = await Promise.race([answer.then(() => true), look]);
+    }
+  }
 
   void check();
   state.subscribe((next, previous) => {
-    if (hasReturned(next, previous)) void check();
+    if (next.isForeground && !previous.isForeground) void check();
   });
 
   // Whatever the last answer was: the systems limit their own prompts, and Android misreports that.

@@ -57,7 +57,7 @@ function readSaved(found: StoredTexts): Loaded {
 
 /** Loads the store, then saves its changes. An unreadable key is not empty, and stops both. */
 export async function connectStorage(store: TrainerStore, edge: Edge): Promise<Outcome<unknown>> {
-  const read = await edge.attempt("read saved data", readTexts, { deadlineMs: READ_DEADLINE_MS });
+  const read = await edge.attempt("read saved data", readTexts, READ_DEADLINE_MS);
   if (!read.worked) return read;
   const { saved, damaged } = readSaved(read.value);
   if (Object.keys(damaged).length > 0) store.actions.showToast("Some saved data could not be read");

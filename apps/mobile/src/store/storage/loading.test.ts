@@ -1,5 +1,5 @@
 import { FIRST_LAUNCH } from "@/src/store/state";
-import { completionsOf } from "@/test/fixtures/completions";
+import { ALL_IDS, completionsOf } from "@/test/fixtures/completions";
 import firstRelease from "@/test/fixtures/stored-1.0.0.json";
 import latest from "@/test/fixtures/stored-1.1.0.json";
 import { launch, launchAndStart, MINUTE, SECOND } from "@/test/launch";
@@ -70,6 +70,16 @@ describe("a key that cannot be read", () => {
     await phone.pass(0);
     expect(trainer.state.getState().loading).toEqual({ status: "ready" });
     expect([savedIn(trainer), phone.storage.writes]).toEqual([released, []]);
+  });
+
+  test("and is long enough for a file of its own is still there for Try again", async () => {
+    phone.storage.seed({ completions: completionsOf(...ALL_IDS) });
+    phone.storage.faultOf = () => "throws";
+    const { state, load } = await launch();
+    phone.storage.recover();
+    void load();
+    await phone.pass(0);
+    expect(Object.keys(state.getState().completions)).toEqual(ALL_IDS);
   });
 
   test("and still hangs leaves Try again pending at once, and failed after 8 s", async () => {

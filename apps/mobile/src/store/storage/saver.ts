@@ -17,15 +17,14 @@ export interface Loaded {
 export function startSaving(store: TrainerStore, edge: Edge, { saved, damaged }: Loaded): void {
   const { state, events, actions } = store;
   const write = createWriter(edge, { ...textsOf(saved), ...damaged }, reportFailure);
-  const retry = createRetry(edge.clock, () => void save());
+  const retry = createRetry(edge.clock, save);
   /** What each `<key>.damaged` should hold. */
   let copies = damaged;
   let storedWorkoutId = saved.session?.workoutId;
   let storedCompletions = saved.completions;
   /** By workout. The first stands in storage for its checkmark, in place of any later session. */
   const unsavedFinishes = new Map<string, ActiveSession>();
-  let isWriting = false;
-  let isSaveWanted = false;
+  let queue = Promise.resolve();
   let isToastOwed = false;
 
   function reportFailure(): void {
@@ -65,29 +64,27 @@ export function startSaving(store: TrainerStore, edge: Edge, { saved, damaged }:
     return (await writeKey("settings", settings)) && isSessionSaved && areCheckmarksSaved;
   }
 
-  async function save(): Promise<void> {
-    isSaveWanted = true;
-    if (isWriting) return;
-    isSaveWanted = false;
-    isWriting = true;
-    const isSaved = await writeLatest();
-    isWriting = false;
-    if (isSaveWanted) return save();
-    if (!isSaved) return retry.later();
-    retry.reset();
-    if (state.getState().saving === "failed") state.setState({ saving: "done" });
+  function save(): void {
+    const pass = queue.then(async () => {
+      // A later pass is waiting, and will write the same or a newer state.
+      if (pass !== queue) return;
+      if (!(await writeLatest())) return retry.later();
+      retry.reset();
+      if (state.getState().saving === "failed") state.setState({ saving: "done" });
+    });
+    queue = pass;
   }
 
   function saveChange(): void {
     const { session } = state.getState();
     if (session?.state === "finished") unsavedFinishes.set(session.workoutId, session);
     isToastOwed = true;
-    void save();
+    save();
   }
 
   state.subscribe((next, previous) => {
     if (SAVED_KEYS.some((key) => next[key] !== previous[key])) saveChange();
-    else if (next.isForeground !== previous.isForeground) void save();
+    else if (next.isForeground !== previous.isForeground) save();
   });
   events.on("resetAll", () => {
     copies = Object.fromEntries(SAVED_KEYS.map((key) => [key, null]));

@@ -213,11 +213,14 @@ describe("a finished session whose checkmark is unsaved", () => {
   });
 
   test("gives way to a second finish when its workout is reset", async () => {
+    // Enough for a file of their own, which on iOS can fail while the session's writes work.
+    const others = ALL_IDS.slice(10, 20);
+    phone.storage.seed({ completions: completionsOf(...others) });
     const actions = await finishUnsaved();
     actions.start("w01d2");
     await doInTurn(actions, "markComplete", "closeSummary");
     actions.resetWorkouts([workoutById("w01d1")]);
-    expect((await reopenNextDay()).done).toEqual(["w01d2"]);
+    expect((await reopenNextDay()).done).toEqual([...others, "w01d2"]);
   });
 
   test("gives way to the live workout once there is room, with both checkmarks saved", async () => {

@@ -7,17 +7,11 @@ export const SAVED_KEYS = Object.keys(FIRST_LAUNCH) as SavedKey[];
 /** Null is no entry. */
 export type StoredTexts = Record<SavedKey, string | null>;
 
-/**
- * iOS deletes a text this long before it writes a shorter one (RNCAsyncStorage.mm:625-632), so
- * resetting one day on a full disk would lose every checkmark. Padded, they are never shorter.
- */
-const OWN_FILE_LENGTH = 1025;
-
 /** What a Discard or Reset all leaves is no entry, since a full disk may still allow a removal. */
 export function textsOf({ completions, progress, settings, session }: Saved): StoredTexts {
   const isEmpty = Object.keys(completions).length === 0;
   return {
-    completions: isEmpty ? null : JSON.stringify(completions).padEnd(OWN_FILE_LENGTH),
+    completions: isEmpty ? null : JSON.stringify(completions),
     progress: isEmpty && isEqual(progress, FIRST_LAUNCH.progress) ? null : JSON.stringify(progress),
     settings: JSON.stringify(settings),
     session: session && JSON.stringify(session),

@@ -1,28 +1,28 @@
 import { type AudioPlayer, type AudioStatus, createAudioPlayer } from "expo-audio";
 
-import type { Edge } from "@/src/lib/edge";
-
-export interface Audio {
-  readonly edge: Edge;
-  readonly maySound: () => boolean;
-}
+import type { SharedAudio } from "./shared-audio";
 
 interface ClipOptions {
   readonly source: number;
+  readonly loops?: boolean;
   readonly statusEveryMs: number;
-  readonly onStatus: (status: AudioStatus) => void;
+  readonly onStatus?: (status: AudioStatus) => void;
 }
 
-/** Both calls throw if the system refuses. */
 export interface Clip {
-  player(): AudioPlayer;
-  /** A player that has failed, run dry or not been rewound plays only if it is loaded afresh. */
-  play(options: { afresh: boolean; loop: boolean }): void;
+  /**
+   * Throws if the system refuses. A player that has failed, run dry or not been rewound plays
+   * only if it is loaded afresh.
+   */
+  play(options: { afresh: boolean }): void;
+  isPlaying(): boolean;
+  silence(): void;
+  rewind(): Promise<void>;
 }
 
-/** One sound. Its player is made ahead of time, and again at each use until that has worked. */
-export function createClip({ edge, maySound }: Audio, options: ClipOptions): Clip {
-  const { source, statusEveryMs, onStatus } = options;
+/** One sound. Its player is made ahead of time, and again at each play until that has worked. */
+export function createClip({ edge, maySound }: SharedAudio, options: ClipOptions): Clip {
+  const { source, loops = false, statusEveryMs, onStatus } = options;
   let made: AudioPlayer | undefined;
 
   function player(): AudioPlayer {
@@ -31,19 +31,27 @@ export function createClip({ edge, maySound }: Audio, options: ClipOptions): Cli
       updateInterval: statusEveryMs,
       keepAudioSessionActive: true,
     });
-    made.addListener("playbackStatusUpdate", onStatus);
+    if (onStatus) made.addListener("playbackStatusUpdate", onStatus);
     return made;
   }
 
   void edge.attempt("load a sound", player);
   return {
-    player,
-    play({ afresh, loop }) {
+    play({ afresh }) {
       if (!maySound()) throw new Error("The audio mode is not set yet.");
       player().volume = 1;
       if (afresh) player().replace(source);
-      player().loop = loop;
+      player().loop = loops;
       player().play();
     },
+    // On the web, `playing` is true even after a refusal (AudioPlayer.web.ts:128).
+    isPlaying: () => made?.currentStatus.playing ?? false,
+    silence() {
+      if (!made) return;
+      // After a call iOS resumes what the call cut, paused or not (AudioModule.swift:618).
+      made.volume = 0;
+      made.pause();
+    },
+    rewind: () => player().seekTo(0),
   };
 }

@@ -16,40 +16,38 @@ interface Channel {
   readonly id: string;
   readonly name: string;
   readonly sound: string | null;
-  readonly vibration: number[] | undefined;
+  readonly vibrationPattern?: number[];
 }
 
 /** A channel's sound and vibration are fixed once it is made: to change them, change its id. */
-function channelOf({ alert, signal }: NotificationSound): Channel {
+function channelOf({ loudness, signal }: NotificationSound): Channel {
   const name = NAMES[signal];
-  const vibration = VIBRATION_PATTERNS[signal];
-  const id = `${signal}-${alert}`;
-  switch (alert) {
+  const vibrationPattern = VIBRATION_PATTERNS[signal];
+  const id = `${signal}-${loudness}`;
+  switch (loudness) {
     case "tone":
-      return { id, name: `${name} cue`, sound: `${signal}.wav`, vibration };
+      return { id, name: `${name} cue`, sound: `${signal}.wav`, vibrationPattern };
     case "vibration":
-      return { id, name: `${name} cue, vibration only`, sound: null, vibration };
+      return { id, name: `${name} cue, vibration only`, sound: null, vibrationPattern };
     case "quiet":
-      return { id: alert, name: "Cues that the app plays", sound: null, vibration: undefined };
+      return { id: loudness, name: "Cues that the app plays", sound: null };
   }
 }
 
 const CHANNELS: Channel[] = [
-  channelOf({ alert: "quiet", signal: "run" }),
+  channelOf({ loudness: "quiet", signal: "run" }),
   ...(Object.keys(NAMES) as Signal[]).flatMap((signal) => [
-    channelOf({ alert: "tone", signal }),
-    channelOf({ alert: "vibration", signal }),
+    channelOf({ loudness: "tone", signal }),
+    channelOf({ loudness: "vibration", signal }),
   ]),
 ];
 
 export const prepareDelivery = (): Promise<unknown> =>
   Promise.all(
-    CHANNELS.map(({ id, name, sound, vibration }) =>
+    CHANNELS.map(({ id, ...channel }) =>
       setNotificationChannelAsync(id, {
-        name,
-        sound,
-        vibrationPattern: vibration,
-        enableVibrate: vibration !== undefined,
+        ...channel,
+        enableVibrate: channel.vibrationPattern !== undefined,
         importance: AndroidImportance.HIGH,
         lockscreenVisibility: AndroidNotificationVisibility.PUBLIC,
       }),
@@ -60,7 +58,7 @@ export function deliveryOf(fireAtMs: number | null, sound: NotificationSound): D
   const channel = channelOf(sound);
   return {
     // Content with neither a sound nor a vibration is silenced, whatever its channel says.
-    content: { sound: channel.sound ?? false, vibrate: channel.vibration },
+    content: { sound: channel.sound ?? false, vibrate: channel.vibrationPattern },
     // An interval trigger would drop the milliseconds.
     trigger:
       fireAtMs === null

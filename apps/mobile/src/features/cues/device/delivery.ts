@@ -15,13 +15,13 @@ export interface Delivery {
 export const prepareDelivery = (): unknown => undefined;
 
 export function deliveryOf(fireAtMs: number | null, sound: NotificationSound): Delivery {
-  const { alert, signal } = sound;
+  const { loudness, signal } = sound;
   return {
     content: {
       // iOS vibrates only for a notification with a sound, hence the silent file.
-      sound: { tone: `${signal}.wav`, vibration: "silence.wav", quiet: false }[alert],
+      sound: { tone: `${signal}.wav`, vibration: "silence.wav", quiet: false }[loudness],
       // Time-sensitive passes a Focus, but Siri reads it aloud on AirPods, over the app's own cue.
-      interruptionLevel: alert === "quiet" ? "active" : "timeSensitive",
+      interruptionLevel: loudness === "quiet" ? "active" : "timeSensitive",
     },
     // A date trigger would drop the milliseconds.
     trigger:

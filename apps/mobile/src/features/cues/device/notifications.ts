@@ -13,6 +13,7 @@ import {
   scheduleNotificationAsync,
   setNotificationHandler,
 } from "expo-notifications";
+import { Platform } from "react-native";
 
 import type { Edge } from "@/src/lib/edge";
 import { isInForeground } from "@/src/lib/foreground";
@@ -27,7 +28,7 @@ function permissionOf({ status, canAskAgain }: NotificationPermissionsStatus): P
   return canAskAgain ? "undetermined" : "denied";
 }
 
-export function createNotifications({ insist }: Edge): Notifications {
+export function createNotifications({ insist }: Edge, onTap: () => void): Notifications {
   let appCuesSince = Infinity;
 
   /** Asked only in the foreground, though Android goes on asking for a moment after a lock. */
@@ -44,9 +45,11 @@ export function createNotifications({ insist }: Edge): Notifications {
 
   // Nothing waits for these: Android looks a channel up only when its notification fires.
   void insist("make the notification channels", prepareDelivery);
-  void insist("handle notifications", () => setNotificationHandler({ handleNotification }));
+  setNotificationHandler({ handleNotification });
+  addNotificationResponseReceivedListener(onTap);
 
   return {
+    followsClock: Platform.OS === "android",
     async schedule(identifier, fireAtMs, title, body, sound) {
       const { content, trigger } = deliveryOf(fireAtMs, sound);
       await scheduleNotificationAsync({
@@ -57,10 +60,9 @@ export function createNotifications({ insist }: Edge): Notifications {
     },
     async cancel(ids) {
       await Promise.all(ids.map((id) => cancelScheduledNotificationAsync(id)));
-      // Last, since one can fire until it is cancelled.
-      await Promise.all(ids.map((id) => dismissNotificationAsync(id)));
     },
     cancelAll: cancelAllScheduledNotificationsAsync,
+    dismiss: dismissNotificationAsync,
     dismissAll: dismissAllNotificationsAsync,
     pendingIds: async () =>
       (await getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier),
@@ -70,6 +72,5 @@ export function createNotifications({ insist }: Edge): Notifications {
       const request = { ios: { allowAlert: true, allowSound: true }, android: {} };
       return permissionOf(await requestPermissionsAsync(request));
     },
-    onTap: (listener) => void addNotificationResponseReceivedListener(listener),
   };
 }

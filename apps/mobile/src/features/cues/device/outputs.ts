@@ -3,23 +3,23 @@ import runTone from "@/assets/sounds/run.wav";
 import walkTone from "@/assets/sounds/walk.wav";
 
 import type { CueOutputs } from "../domain/ports";
-import type { Audio } from "./clip";
+import { createMusic } from "./music";
+import type { SharedAudio } from "./shared-audio";
 import { createTone } from "./tone";
 import { createVibrator } from "./vibration";
 import { createVoice } from "./voice";
 
-export function createOutputs(audio: Audio): CueOutputs {
+export function createOutputs(audio: SharedAudio): CueOutputs {
   const tones = {
     run: createTone(audio, runTone),
     walk: createTone(audio, walkTone),
     finish: createTone(audio, finishTone),
   };
-  const voice = createVoice(audio.edge);
-  const vibrator = createVibrator(audio.edge);
   return {
     playTone: (signal) => tones[signal].play(),
-    speak: voice.speak,
-    vibrate: vibrator.vibrate,
-    stop: () => [...Object.values(tones), voice, vibrator].forEach((output) => output.stop()),
+    stopTone: () => Object.values(tones).forEach((tone) => tone.stop()),
+    ...createVoice(audio.edge),
+    ...createMusic(audio),
+    vibrate: createVibrator(audio.edge),
   };
 }

@@ -1,120 +1,145 @@
 import isEqual from "fast-deep-equal";
-import notifee, { type Event, EventType } from "react-native-notify-kit";
+import notifee from "react-native-notify-kit";
 
+import { createAlarm } from "@/src/lib/alarm";
 import type { Edge } from "@/src/lib/edge";
-import { isInForeground } from "@/src/lib/foreground";
+import { isInForeground, watchForeground } from "@/src/lib/foreground";
+import { createRetry } from "@/src/lib/retry";
 
 import type { KeepAliveListener, LockScreenCard } from "../domain/ports";
-import { cardChannel, cardNotification } from "./card.android";
+import {
+  createCardChannel,
+  displayCard,
+  findCard,
+  listenToCard,
+  type Sighting,
+} from "./card.android";
 
-/** After a failure, and after a stop: one that is still under way would end the next service too. */
-const SETTLE_MS = 1000;
+/** A stop that is still under way would end the next service too (notifee#1217). */
+const STOPPING_MS = 1000;
+/** A card that is swiped away comes back with its first text (ForegroundService.java:92). */
+const REDRAW_EVERY_MS = 60_000;
+
+type Phase =
+  | "stopped"
+  /** Asked for. Only the start of its task proves that it runs. */
+  | "starting"
+  | "running"
+  /** It was running, but in the background Android may stop it and tell no one. */
+  | "unconfirmed"
+  /** Until a stop has cleared its id, a card would crash the app (ForegroundService.java:265). */
+  | "defunct";
+
+/** Answers whether it got the service any further. */
+type Step = () => Promise<boolean>;
 
 export interface Service {
-  /** One try, which Android allows only from the foreground. */
-  start(): void;
-  /** Null stops the service. */
+  /** A card that counts down starts the service, and null stops it. */
   show(card: LockScreenCard | null): void;
   isRunning(): boolean;
 }
 
-interface ServiceListener extends Pick<KeepAliveListener, "onCardPress"> {
-  onStartOrStop(): void;
-}
-
 /** Android's foreground service, which is also the card on the lock screen. */
-export function createService(
-  { clock, attempt, insist }: Edge,
-  listener: ServiceListener,
-): Service {
-  let card: LockScreenCard | null = null;
-  let shown: LockScreenCard | null = null;
+export function createService({ clock, attempt }: Edge, listener: KeepAliveListener): Service {
+  const retry = createRetry(clock, reconcile);
+  const setRedraw = createAlarm(clock, () => {
+    shown = null;
+    reconcile();
+  });
   /** Ending any of them ends whichever service is running, so only a stop may. */
   const taskEnders: (() => void)[] = [];
-  /** The start of its task is the only proof that the service is running. */
-  let isRunning = false;
-  let isStartDue = false;
-  let mayNeedStopping = false;
-  let isBusy = false;
+  let phase: Phase = "stopped";
+  let wanted: LockScreenCard | null = null;
+  let shown: LockScreenCard | null = null;
+  let lastSighting: Sighting = "shown";
+  let reconciledAt = 0;
+  let channelId: string | undefined;
+  let queue = Promise.resolve();
 
-  async function display(next: LockScreenCard): Promise<void> {
-    isStartDue = false;
-    mayNeedStopping = true;
-    const call = async (): Promise<void> => {
-      // A service whose channel is missing crashes the app.
-      if (!isRunning) await notifee.createChannel(cardChannel());
-      await notifee.displayNotification(cardNotification(next));
-    };
-    const { worked } = await attempt("show the workout's card", call, { onLate: showAgain });
-    shown = worked ? next : null;
-    if (!worked) await clock.wait(SETTLE_MS);
+  /** A service whose channel is missing crashes the app. */
+  const ensureChannel = async (): Promise<string> => (channelId ??= await createCardChannel());
+
+  async function display(card: LockScreenCard): Promise<boolean> {
+    if (phase === "stopped") phase = "starting";
+    const call = (): Promise<string> => ensureChannel().then(() => displayCard(card));
+    const { worked } = await attempt("show the workout's card", call);
+    shown = worked ? card : null;
+    return worked && phase === "running";
   }
 
-  async function stop(): Promise<void> {
-    isRunning = false;
+  async function confirm(): Promise<boolean> {
+    const found = await attempt("look for the workout's card", findCard);
+    if (!found.worked) return false;
+    const hasVanished = found.value === "missing" && lastSighting === "shown";
+    // With no card to go by, the only sign is that the app has slept through its redraws.
+    const hasSlept = !!wanted?.endsAt && clock.now() - reconciledAt > 2 * REDRAW_EVERY_MS;
+    const wasStopped = hasVanished || (found.value !== "shown" && hasSlept);
+    lastSighting = found.value;
+    phase = wasStopped || found.value === "missing" ? "defunct" : "running";
+    if (wasStopped) listener.onStoppedBySystem();
+    return true;
+  }
+
+  async function stop(): Promise<boolean> {
+    phase = "defunct";
     taskEnders.splice(0).forEach((end) => end());
-    const { worked } = await attempt("stop the service", () => notifee.stopForegroundService(), {
-      // It may have ended a later service.
-      onLate: () => (isRunning = false),
-    });
-    mayNeedStopping = !worked;
-    listener.onStartOrStop();
-    await clock.wait(SETTLE_MS);
+    const { worked } = await attempt("stop the service", () => notifee.stopForegroundService());
+    await clock.wait(STOPPING_MS);
     // A task that began meanwhile belongs to the service that was stopped.
-    if (taskEnders.length > 0) await stop();
+    phase = worked && taskEnders.length === 0 ? "stopped" : "defunct";
+    return worked;
   }
 
-  function nextCall(): Promise<void> | null {
-    if (!card) return mayNeedStopping ? stop() : null;
-    const isDue = isRunning ? !isEqual(card, shown) : isStartDue && isInForeground();
-    return isDue ? display(card) : null;
-  }
-
-  async function reconcile(): Promise<void> {
-    if (isBusy) return;
-    isBusy = true;
-    for (let call = nextCall(); call; call = nextCall()) await call;
-    isBusy = false;
-  }
-
-  function showAgain(): void {
-    shown = null;
-    void reconcile();
-  }
-
-  const runTask = (): Promise<void> =>
-    new Promise((end) => {
-      taskEnders.push(end);
-      isRunning = true;
-      mayNeedStopping = true;
-      listener.onStartOrStop();
-      void reconcile();
-    });
-
-  async function onEvent({ type, detail }: Event): Promise<void> {
-    const id = detail.pressAction?.id;
-    if (type === EventType.PRESS) listener.onCardPress("card");
-    else if (type === EventType.ACTION_PRESS && (id === "pause" || id === "resume")) {
-      listener.onCardPress(id);
+  function nextStep(card: LockScreenCard | null): Step | null {
+    if (!card) return phase === "stopped" ? null : stop;
+    switch (phase) {
+      case "stopped":
+      case "starting":
+        // Android allows a start only from the foreground.
+        return card.endsAt && isInForeground() ? () => display(card) : null;
+      case "running":
+        return lastSighting === "hidden" || isEqual(card, shown) ? null : () => display(card);
+      case "unconfirmed":
+        return confirm;
+      case "defunct":
+        return isInForeground() ? stop : null;
     }
   }
 
-  void insist("listen to the workout's card", () => {
-    notifee.registerForegroundService(runTask);
-    notifee.onBackgroundEvent(onEvent);
-    notifee.onForegroundEvent(onEvent);
-  });
+  /** Takes one step at a time, until the service is as it is wanted or a step fails. */
+  function reconcile({ mayHaveStopped = !isInForeground() } = {}): void {
+    queue = queue.then(async () => {
+      if (phase === "running" && mayHaveStopped) phase = "unconfirmed";
+      let step = nextStep(wanted);
+      while (step && (await step())) step = nextStep(wanted);
+      if (step) retry.later();
+      else retry.reset();
+      reconciledAt = clock.now();
+      setRedraw(wanted ? REDRAW_EVERY_MS : Infinity);
+    });
+  }
+
+  notifee.registerForegroundService(
+    () =>
+      new Promise((end) => {
+        taskEnders.push(end);
+        phase = "running";
+        lastSighting = "shown";
+        listener.onBeat(true);
+        reconcile();
+      }),
+  );
+  listenToCard(listener.onCardPress);
+  watchForeground(() => reconcile({ mayHaveStopped: true }));
+  // Ahead of time, since after Start the runner may lock the phone within a second.
+  void attempt("make the card's channel", ensureChannel);
 
   return {
-    start() {
-      isStartDue = true;
-      void reconcile();
+    show(card) {
+      if (isEqual(card, wanted)) return;
+      wanted = card;
+      reconcile();
     },
-    show(next) {
-      card = next;
-      if (!next?.endsAt) isStartDue = false;
-      void reconcile();
-    },
-    isRunning: () => isRunning,
+    isRunning: () => phase === "running" || phase === "unconfirmed",
   };
 }

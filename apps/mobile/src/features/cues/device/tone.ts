@@ -1,6 +1,7 @@
 import type { AudioStatus } from "expo-audio";
 
-import { type Audio, createClip } from "./clip";
+import { createClip } from "./clip";
+import type { SharedAudio } from "./shared-audio";
 
 const STATUS_EVERY_MS = 250;
 const START_DEADLINE_MS = 1500;
@@ -17,59 +18,53 @@ interface Playing {
   hasStarted: boolean;
 }
 
-export function createTone(audio: Audio, source: number): Tone {
+export function createTone(audio: SharedAudio, source: number): Tone {
   const { attempt } = audio.edge;
   const clip = createClip(audio, { source, statusEveryMs: STATUS_EVERY_MS, onStatus });
   let playing: Playing | null = null;
-  let isRewound = true;
-  let playCount = 0;
+  /** A play or a failure drops it, so that a seek which answers after either counts for nothing. */
+  let rewind: { isDone: boolean } | null = { isDone: true };
 
-  /** Rewinding afterwards keeps the wait for a seek out of the next cue. */
-  async function rewind(): Promise<void> {
-    const countAtStart = playCount;
+  /** Rewinding now keeps the wait for a seek out of the next cue. */
+  async function stopAndRewind(): Promise<void> {
     playing?.start();
     playing = null;
-    const { worked } = await attempt("rewind a tone", () => {
-      // After a call iOS resumes a tone that it cut, and nothing but silence can prevent that.
-      clip.player().volume = 0;
-      // Without the pause, Android would play the tone again from the start.
-      clip.player().pause();
-      return clip.player().seekTo(0);
-    });
-    if (playCount === countAtStart) isRewound = worked;
+    // First, or Android would play the tone again from the start.
+    clip.silence();
+    const thisRewind = { isDone: false };
+    rewind = thisRewind;
+    thisRewind.isDone = (await attempt("rewind a tone", clip.rewind)).worked;
+  }
+
+  /** So that it cannot start late, and is loaded afresh next time. */
+  function giveUp(): void {
+    playing = null;
+    rewind = null;
+    clip.silence();
   }
 
   function onStatus({ playing: isSounding, didJustFinish, currentTime, error }: AudioStatus): void {
-    if (error || !playing) {
-      // Unasked, it can only be running out in silence.
-      if (error || isSounding) isRewound = false;
-      playing?.fail(new Error(error ?? undefined));
-      playing = null;
-      return;
-    }
+    if (error) playing?.fail(new Error(error));
+    if (error || (isSounding && !playing)) giveUp();
+    if (!playing) return;
     playing.hasStarted ||= isSounding || didJustFinish;
     if (!playing.hasStarted) return;
     playing.start();
-    if (!isSounding && currentTime > 0) void rewind();
+    if (!isSounding && currentTime > 0) void stopAndRewind();
   }
 
   async function play(): Promise<boolean> {
-    const afresh = !isRewound;
-    const count = (playCount += 1);
-    isRewound = false;
+    const afresh = !rewind?.isDone;
+    rewind = null;
     const begin = (): Promise<void> =>
       new Promise((start, fail) => {
         playing = { start, fail, hasStarted: false };
-        clip.play({ afresh, loop: false });
+        clip.play({ afresh });
       });
-    const { worked } = await attempt("play a tone", begin, { deadlineMs: START_DEADLINE_MS });
-    // So that it cannot start late, and is loaded afresh next time.
-    if (!worked && count === playCount) {
-      void rewind();
-      playCount += 1;
-    }
+    const { worked } = await attempt("play a tone", begin, START_DEADLINE_MS);
+    if (!worked) giveUp();
     return worked;
   }
 
-  return { play, stop: () => void (playing && rewind()) };
+  return { play, stop: () => void (playing && stopAndRewind()) };
 }

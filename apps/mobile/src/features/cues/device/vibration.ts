@@ -4,7 +4,7 @@ import { Platform, Vibration } from "react-native";
 import type { Edge } from "@/src/lib/edge";
 import { isInForeground } from "@/src/lib/foreground";
 
-import type { VibrationKind } from "../domain/ports";
+import type { CueOutputs, VibrationKind } from "../domain/ports";
 
 /**
  * Rests and buzzes in turn, in ms: a flurry to run, two long ones to walk, both to finish.
@@ -25,20 +25,10 @@ const PULSES: Record<VibrationKind, readonly number[]> = {
   pause: [0],
 };
 
-export interface Vibrator {
-  /** Answers when it is over. */
-  vibrate(kind: VibrationKind): Promise<boolean>;
-  stop(): void;
-}
-
-export function createVibrator({ clock, attempt }: Edge): Vibrator {
-  let stopCount = 0;
-
+export function createVibrator({ clock, attempt }: Edge): CueOutputs["vibrate"] {
   async function pulse(kind: VibrationKind): Promise<boolean> {
-    const countAtStart = stopCount;
     const pulses = PULSES[kind].map(async (ms) => {
       if (ms > 0) await clock.wait(ms);
-      if (stopCount !== countAtStart) return true;
       return (await attempt("give a haptic", () => impactAsync(ImpactFeedbackStyle.Heavy))).worked;
     });
     return (await Promise.all(pulses)).includes(true);
@@ -46,16 +36,12 @@ export function createVibrator({ clock, attempt }: Edge): Vibrator {
 
   async function buzz(kind: VibrationKind): Promise<boolean> {
     const pattern = VIBRATION_PATTERNS[kind];
-    const { worked } = await attempt("vibrate", () => Vibration.vibrate(pattern));
+    Vibration.vibrate(pattern);
     // Android cuts it short if the service ends first.
-    if (worked) await clock.wait(pattern.reduce((sum, ms) => sum + ms));
-    return worked;
+    await clock.wait(pattern.reduce((sum, ms) => sum + ms));
+    return true;
   }
 
-  return {
-    // Haptics are too faint for a pocket, and iOS lets no app vibrate from the background.
-    vibrate: async (kind) =>
-      isInForeground() ? pulse(kind) : Platform.OS === "android" && buzz(kind),
-    stop: () => void (stopCount += 1),
-  };
+  // Haptics are too faint for a pocket, and iOS lets no app vibrate from the background.
+  return async (kind) => (isInForeground() ? pulse(kind) : Platform.OS === "android" && buzz(kind));
 }

@@ -1,9 +1,8 @@
 import { type Cue, isBoundary, PAUSE_PHRASE, type Signal } from "@couch-10k/timer";
 
 import type { Clock } from "@/src/lib/clock";
-import type { Settings } from "@/src/store/state";
+import type { CueHealth, Settings } from "@/src/store/state";
 
-import { STALE_AFTER_MS } from "./due-cues";
 import type { CueOutputs } from "./ports";
 
 /** The words wait for the tone, which would drown them. */
@@ -19,13 +18,20 @@ export interface Announcer {
   /** Gives cues that are due together. A boundary cuts in, while remarks wait their turn. */
   announce(cues: readonly Cue[], occasion: Occasion): void;
   confirmPause(settings: Settings): void;
+  stopWords(): void;
   hush(): void;
   isBusy(): boolean;
 }
 
 interface AnnouncerListener {
-  onTone(hasPlayed: boolean): void;
+  onHealth(health: Partial<CueHealth>): void;
   onIdle(): void;
+}
+
+interface Words {
+  readonly phrases: readonly string[];
+  /** A phrase that cannot begin by then is dropped. */
+  readonly trueUntil: number;
 }
 
 /** Everything begun since the last hush. */
@@ -34,7 +40,7 @@ interface Turn {
   queue: Promise<void> | null;
 }
 
-/** Turns cues into a tone, words or a vibration, each standing in for the one before it. */
+/** Turns cues into words, a tone or a vibration. */
 export function createAnnouncer(
   outputs: CueOutputs,
   clock: Clock,
@@ -43,13 +49,19 @@ export function createAnnouncer(
   let current: Turn = { isOver: false, queue: null };
   let isVoiceFailing = false;
 
-  function hush(): void {
+  function stopWords(): void {
     current.isOver = true;
     current = { isOver: false, queue: null };
-    outputs.stop();
+    outputs.stopWords();
+    outputs.raiseMusic();
   }
 
-  function enqueue(perform: (turn: Turn) => Promise<void>): void {
+  function hush(): void {
+    stopWords();
+    outputs.stopTone();
+  }
+
+  function enqueue(perform: (turn: Turn) => Promise<unknown>): void {
     const turn = current;
     const queue = (turn.queue?.then(() => perform(turn)) ?? perform(turn)).then(() => {
       if (turn.queue !== queue) return;
@@ -60,74 +72,78 @@ export function createAnnouncer(
   }
 
   /** False only if the voice failed: words that are stale or called off need no stand-in. */
-  async function say(phrases: readonly string[], dueAt: number, turn: Turn): Promise<boolean> {
-    if (clock.now() - dueAt > STALE_AFTER_MS) return true;
+  async function say({ phrases, trueUntil }: Words, turn: Turn, afterMs = 0): Promise<boolean> {
+    const isWanted = (): boolean => !turn.isOver && clock.now() <= trueUntil;
+    if (!isWanted()) return true;
+    outputs.dipMusic();
+    if (afterMs > 0) await clock.wait(afterMs);
+    let failedAt: number | null = null;
     for (const [index, phrase] of phrases.entries()) {
-      if (turn.isOver) break;
-      const wasSpoken = await outputs.speak(phrase);
-      if (turn.isOver) break;
-      isVoiceFailing = !wasSpoken;
-      if (!wasSpoken) return index > 0;
+      if (!isWanted() || failedAt !== null) break;
+      if (!(await outputs.speak(phrase))) failedAt = index;
     }
-    return true;
+    if (turn.isOver) return true;
+    outputs.raiseMusic();
+    isVoiceFailing = failedAt === 0;
+    listener.onHealth({ voiceFailed: isVoiceFailing });
+    return !isVoiceFailing;
   }
 
   async function playTone(signal: Signal, occasion: Occasion, turn: Turn): Promise<boolean> {
     const hasPlayed = await outputs.playTone(signal);
     if (turn.isOver) return true;
-    listener.onTone(hasPlayed);
+    listener.onHealth({ toneFailed: !hasPlayed });
     if (!hasPlayed) occasion.onRefused?.();
     return hasPlayed;
   }
 
-  /** The tone and the words. False if neither got through, or neither is switched on. */
-  async function sound(
-    signal: Signal,
-    phrases: readonly string[],
-    occasion: Occasion,
-    turn: Turn,
-  ): Promise<boolean> {
-    const { soundOn, voiceOn } = occasion;
-    const dueAt = clock.now();
-    // A voice that failed last time is not waited for again.
-    const tone = soundOn || (voiceOn && isVoiceFailing) ? playTone(signal, occasion, turn) : null;
-    if (!voiceOn) return tone ?? false;
-    if (tone) await clock.wait(WORDS_AFTER_TONE_MS);
-    return (await say(phrases, dueAt, turn)) || (tone ?? playTone(signal, occasion, turn));
-  }
-
   async function signalChange(
     signal: Signal,
-    phrases: readonly string[],
+    words: Words,
     occasion: Occasion,
     turn: Turn,
   ): Promise<void> {
-    // In the pocket the media volume may be zero, so there a boundary vibrates as well.
-    const vibration = occasion.isForeground ? null : outputs.vibrate(signal);
-    const wasHeard = await sound(signal, phrases, occasion, turn);
-    const wasFelt = await (vibration ?? (!wasHeard && outputs.vibrate(signal)));
-    if (!wasHeard && !wasFelt && !turn.isOver) occasion.onRefused?.();
+    const { soundOn, voiceOn, isForeground } = occasion;
+    // In the pocket the media volume may be zero, so there a boundary always vibrates.
+    const pocketVibration = isForeground ? null : outputs.vibrate(signal);
+    // A voice that failed last time is not waited for again.
+    const tone = soundOn || (voiceOn && isVoiceFailing) ? playTone(signal, occasion, turn) : null;
+
+    const byWords = async (): Promise<boolean> =>
+      voiceOn && say(words, turn, tone ? WORDS_AFTER_TONE_MS : 0);
+    const byTone = async (): Promise<boolean> =>
+      tone ?? (voiceOn && playTone(signal, occasion, turn));
+    // The phone's settings may have stopped the one in the pocket, so that never counts as felt.
+    const byVibration = async (): Promise<boolean> => isForeground && outputs.vibrate(signal);
+
+    // Each stands in for those before it, and a notification for all three.
+    const gotThrough = (await byWords()) || (await byTone()) || (await byVibration());
+    if (!gotThrough && !turn.isOver) occasion.onRefused?.();
+    await pocketVibration;
   }
 
   return {
     announce(cues, occasion) {
       const signal = cues.find(isBoundary)?.signal;
-      const phrases = cues.flatMap((cue) => cue.phrases);
-      const dueAt = clock.now();
+      const words = {
+        phrases: cues.flatMap((cue) => cue.phrases),
+        trueUntil: clock.now() + Math.max(...cues.map((cue) => cue.trueForMs)),
+      };
       if (signal) {
         hush();
-        enqueue((turn) => signalChange(signal, phrases, occasion, turn));
-      } else if (occasion.voiceOn && phrases.length > 0) {
-        enqueue(async (turn) => void (await say(phrases, dueAt, turn)));
+        enqueue((turn) => signalChange(signal, words, occasion, turn));
+      } else if (occasion.voiceOn && cues.length > 0) {
+        enqueue((turn) => say(words, turn));
       }
     },
     confirmPause({ voiceOn }) {
       hush();
       enqueue(async (turn) => {
-        const wasSaid = voiceOn && (await say([PAUSE_PHRASE], clock.now(), turn));
-        if (!wasSaid) await outputs.vibrate("pause");
+        const words = { phrases: [PAUSE_PHRASE], trueUntil: Infinity };
+        if (!voiceOn || !(await say(words, turn))) await outputs.vibrate("pause");
       });
     },
+    stopWords,
     hush,
     isBusy: () => current.queue !== null,
   };

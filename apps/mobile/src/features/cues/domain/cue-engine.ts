@@ -3,7 +3,6 @@ import { type Boundary, elapsedMs, isBoundary } from "@couch-10k/timer";
 import { createAlarm } from "@/src/lib/alarm";
 import type { Edge } from "@/src/lib/edge";
 import type { Move } from "@/src/store/events";
-import { hasReturned } from "@/src/store/state";
 import type { TrainerStore } from "@/src/store/trainer-store";
 
 import { createAnnouncer, type Occasion } from "./announcer";
@@ -11,17 +10,14 @@ import { cuesOfMove, dueCues } from "./due-cues";
 import { createKeeper } from "./keeper";
 import { lockScreenCard } from "./lock-screen-card";
 import { createNotificationNet } from "./notification-net";
-import type { Alert, CueOutputs, KeepAlive, KeepAliveListener, Notifications } from "./ports";
+import type { CueOutputs, KeepAlive, KeepAliveListener, Loudness, Notifications } from "./ports";
 import { latestBoundary, nextStepMs, type Stretch, stretchOf } from "./stretch";
 import {
-  alertFor,
+  loudnessFor,
   postedNotification,
   type WantedNotification,
   wantedNotifications,
 } from "./wanted-notifications";
-
-/** How long after a move the app stays awake for its cancels: until a hung one has been swept. */
-const LINGER_MS = 3500;
 
 export interface CueDevices {
   readonly edge: Edge;
@@ -37,12 +33,12 @@ export function startCueEngine(store: TrainerStore, devices: CueDevices): void {
   const { clock } = edge;
   const setAlarm = createAlarm(clock, wake);
   const announcer = createAnnouncer(devices.outputs, clock, {
-    onTone: (hasPlayed) => actions.reportCueHealth({ soundFailed: !hasPlayed }),
-    onIdle: update,
+    onHealth: actions.reportCueHealth,
+    onIdle: updateKeepAlive,
   });
-  const net = createNotificationNet(devices.notifications, edge, (ids, hasFailed) => {
+  const net = createNotificationNet(devices.notifications, edge, (ids, hasGap) => {
     actions.recordNotifications(ids);
-    actions.reportCueHealth({ schedulingFailed: hasFailed });
+    actions.reportCueHealth({ schedulingFailed: hasGap });
     updateKeepAlive();
   });
   const keepAlive = devices.createKeepAlive({
@@ -52,6 +48,7 @@ export function startCueEngine(store: TrainerStore, devices: CueDevices): void {
       wake();
     },
     onCardPress: (target) => (target === "card" ? actions.openTimer() : actions[target]()),
+    onStoppedBySystem: () => actions.reportCueHealth({ wasStoppedBySystem: true }),
   });
   const keeper = createKeeper(keepAlive, clock);
 
@@ -61,7 +58,6 @@ export function startCueEngine(store: TrainerStore, devices: CueDevices): void {
   let stretch = stretchOf(session);
   let cuedUpToMs = session ? elapsedMs(session, clock.now()) : 0;
   let wasInFront = state.getState().isForeground;
-  let movedAt = -Infinity;
   let withdrawnMs: number | null = null;
   let posted: WantedNotification | null = null;
 
@@ -72,14 +68,16 @@ export function startCueEngine(store: TrainerStore, devices: CueDevices): void {
 
   /** Posts the notification that goes with the app's cue. Returns what to do if that is refused. */
   function accompany(from: Stretch, boundary: Boundary): (() => void) | undefined {
-    const { soundOn, isForeground } = occasion();
+    const { soundOn, voiceOn, isForeground } = occasion();
     // Otherwise the scheduled one has come by itself.
     if (!isForeground && boundary.atMs !== withdrawnMs) return undefined;
-    const post = (alert: Alert): unknown => (posted = postedNotification(from, boundary, alert));
-    if (!isForeground) post("quiet");
+    const post = (loudness: Loudness): unknown =>
+      (posted = postedNotification(from, boundary, loudness));
+    // Android's Media vibration setting can stop the app's own vibration, but not this one.
+    if (!isForeground) post(soundOn || voiceOn ? "quiet" : "vibration");
     return () => {
-      post(alertFor(soundOn));
-      update();
+      post(loudnessFor(soundOn));
+      updateNet();
     };
   }
 
@@ -97,8 +95,8 @@ export function startCueEngine(store: TrainerStore, devices: CueDevices): void {
   function updateNet(): void {
     const { permission, settings } = state.getState();
     const isRefused = permission === "denied" || permission === "undetermined";
-    const standing = { elapsedMs: cuedUpToMs, soundOn: settings.soundOn, withdrawnMs, posted };
-    net.want(stretch && !isRefused ? wantedNotifications(stretch, standing) : []);
+    const situation = { elapsedMs: cuedUpToMs, soundOn: settings.soundOn, withdrawnMs, posted };
+    net.want(stretch && !isRefused ? wantedNotifications(stretch, situation) : []);
   }
 
   function updateKeepAlive(): void {
@@ -108,7 +106,7 @@ export function startCueEngine(store: TrainerStore, devices: CueDevices): void {
     keepAlive.show(session && !isOver ? lockScreenCard(session, clock.now()) : null);
     const isNeeded = isOfUse && session !== null && session.state !== "paused" && !isOver;
     // A phone that slept now could not retry a cancel that hangs, and would sound in the pause.
-    const isCancelling = keeper.isAlive() && net.isBusy() && clock.now() - movedAt < LINGER_MS;
+    const isCancelling = keeper.isAlive() && net.isBusy();
     keeper.want(isNeeded || isCancelling);
     actions.reportCueHealth({ isReadyForPocket: keeper.isAlive() || !isOfUse });
   }
@@ -129,29 +127,33 @@ export function startCueEngine(store: TrainerStore, devices: CueDevices): void {
 
   function follow(move: Move): void {
     const { kind } = move;
-    const before = stretch;
     session = move.session;
-    movedAt = move.at;
     if (kind !== "timeUp") stretch = stretchOf(session);
     if (kind !== "timeUp" && kind !== "clock") {
       cuedUpToMs = session ? elapsedMs(session, move.at) : 0;
       withdrawnMs = null;
       posted = null;
     }
-    if (kind === "start") actions.reportCueHealth({ soundFailed: false });
+    if (kind === "start") actions.reportCueHealth({ toneFailed: false, wasStoppedBySystem: false });
     if (kind === "pause") announcer.confirmPause(state.getState().settings);
     else if (kind === "stop") announcer.hush();
-    else announcer.announce(cuesOfMove(move, before, stretch), occasion());
+    else announcer.announce(cuesOfMove(move, stretch), occasion());
     update();
   }
 
   events.on("move", follow);
+  events.on("clockLeap", () => {
+    update();
+    if (stretch) net.retime();
+  });
   // With the activity, Android takes the wake lock.
   events.on("unmount", keeper.renew);
-  state.subscribe((next, previous) => {
-    if (previous.settings.voiceOn && !next.settings.voiceOn) announcer.hush();
-    if (hasReturned(next, previous)) keeper.renew();
-    update();
+  // These are its only inputs from the state, so nothing that it reports can wake it.
+  state.subscribe(({ settings, permission, isForeground }, before) => {
+    const hasComeOrGone = isForeground !== before.isForeground;
+    if (before.settings.voiceOn && !settings.voiceOn) announcer.stopWords();
+    if (hasComeOrGone) keeper.renew();
+    if (hasComeOrGone || settings !== before.settings || permission !== before.permission) wake();
   });
   update();
 }

@@ -7,14 +7,15 @@ import { stretchOf } from "./stretch";
 const running = start("w01d1", 0);
 const stretch = stretchOf(running);
 const said = (cues) => cues.flatMap(({ phrases }) => phrases).join(" | ");
-const RUN = "Start running | Run 1 of 8, 1 minute";
+const RUN = "Start running | Run 1 of 8, 1 minute | Go slow enough to talk";
+const FINISH = "Workout complete | Well done";
 
 test.each([
   ["nothing has passed", 291, 299.999, {}, ""],
   ["a boundary, on the moment", 299, 300, {}, RUN],
   ["a boundary already given", 300, 301, { wasInFront: true }, ""],
   ["one passed in the background, at its notification's moment", 299, 300.5, {}, RUN],
-  ["one passed while asleep", 299, 300.501, {}, ""],
+  ["one passed while asleep", 359, 360.501, {}, ""],
   ["one passed in front", 299, 303, { wasInFront: true }, RUN],
   ["one withdrawn", 299, 303, { withdrawnMs: 300_000 }, RUN],
   [
@@ -26,7 +27,7 @@ test.each([
   ],
   ["one withdrawn, whose interval is over", 299, 370, { withdrawnMs: 300_000 }, ""],
   ["two passed in front", 299, 360, { wasInFront: true }, "Start walking | 90 seconds"],
-  ["the finish withdrawn, very late", 1799, 1900, { withdrawnMs: 1_800_000 }, "Workout complete"],
+  ["the finish withdrawn, very late", 1799, 1900, { withdrawnMs: 1_800_000 }, FINISH],
   ["a remark 3 s old", 280, 293, {}, "Get ready to run"],
   ["a stale remark", 280, 293.001, { wasInFront: true }, ""],
   [
@@ -45,13 +46,14 @@ test.each([
 const inCoolDown = start("w01d1", -1_600_000);
 
 test.each([
-  ["start", running, null, "Start walking | Warm-up, 5 minutes"],
-  ["skip", skip(running, 0), stretch, RUN],
-  ["resume", inCoolDown, null, "Start walking | Cool-down, 3 minutes 20 seconds left"],
-  ["skip", skip(pause(running, 0), 0), null, ""],
-  ["skip", skip(inCoolDown, 0), stretch, "Workout complete"],
-  ["clock", running, stretch, ""],
-  ["stop", null, stretch, ""],
-])("a %s move, case %#", (kind, session, before, expected) => {
-  expect(said(cuesOfMove({ kind, at: 0, session }, before, stretchOf(session)))).toBe(expected);
+  ["start", running, "Start walking | Warm-up, 5 minutes | Walk briskly"],
+  ["skip", skip(running, 0), RUN],
+  ["resume", inCoolDown, "Start walking | Cool-down, 3 minutes 20 seconds left"],
+  ["skip", skip(pause(running, 0), 0), ""],
+  ["skip", skip(inCoolDown, 0), FINISH],
+  ["skip", skip(pause(inCoolDown, 0), 0), FINISH],
+  ["clock", running, ""],
+  ["stop", null, ""],
+])("a %s move, case %#", (kind, session, expected) => {
+  expect(said(cuesOfMove({ kind, at: 0, session }, stretchOf(session)))).toBe(expected);
 });

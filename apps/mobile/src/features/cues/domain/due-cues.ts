@@ -1,11 +1,17 @@
-import { type Cue, elapsedMs, finishCue, intervalCue, isBoundary } from "@couch-10k/timer";
+import { workoutById } from "@couch-10k/plan";
+import {
+  type Cue,
+  elapsedMs,
+  finishCue,
+  intervalCue,
+  isBoundary,
+  STALE_AFTER_MS,
+} from "@couch-10k/timer";
 
 import type { Move, MoveKind } from "@/src/store/events";
 
 import type { Stretch } from "./stretch";
 
-/** Words later than this would mislead. */
-export const STALE_AFTER_MS = 3000;
 /** A tone this near to its notification's is heard as the same cue. */
 const SAME_MOMENT_MS = 500;
 
@@ -40,14 +46,11 @@ export function dueCues(stretch: Stretch, look: Look): Cue[] {
 
 const CUED_MOVES: readonly MoveKind[] = ["start", "resume", "skip", "undo"];
 
-/** The interval that a move leads into, and any remark that it lands on. None while paused. */
-export function cuesOfMove(
-  { kind, at, session }: Move,
-  before: Stretch | null,
-  stretch: Stretch | null,
-): Cue[] {
+/** The interval or the finish that a move leads into, and any remark that it lands on. */
+export function cuesOfMove({ kind, at, session }: Move, stretch: Stretch | null): Cue[] {
   if (!session || !CUED_MOVES.includes(kind)) return [];
-  if (!stretch) return before ? [finishCue(before.workout)] : [];
+  if (session.state === "finished") return [finishCue(workoutById(session.workoutId))];
+  if (!stretch) return [];
   const atMs = elapsedMs(session, at);
   const remarks = stretch.cues.filter((cue) => !isBoundary(cue) && cue.atMs === atMs);
   return [intervalCue(stretch.workout, atMs), ...remarks];

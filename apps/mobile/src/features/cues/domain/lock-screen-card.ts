@@ -1,4 +1,4 @@
-import { formatDuration, workoutById, workoutTitle } from "@couch-10k/plan";
+import { formatDuration, paceOf, workoutById, workoutTitle } from "@couch-10k/plan";
 import {
   type ActiveSession,
   countedName,
@@ -21,14 +21,15 @@ export function lockScreenCard(session: ActiveSession, now: number): LockScreenC
       return {
         title: name,
         body,
+        stage: paceOf(interval),
         endsAt: zeroAt(session) + interval.endSec * 1000,
         button: "pause",
       };
     case "paused": {
       const title = `Paused · ${name}, ${formatDuration(interval.endSec - elapsedSec)} left`;
-      return { title, body, endsAt: null, button: "resume" };
+      return { title, body, stage: "paused", endsAt: null, button: "resume" };
     }
     case "finished":
-      return { title: finishCue(workout).title, body, endsAt: null, button: null };
+      return { title: finishCue(workout).title, body, stage: "paused", endsAt: null, button: null };
   }
 }

@@ -1,17 +1,20 @@
+import type { Pace } from "@couch-10k/plan";
 import type { Signal } from "@couch-10k/timer";
 
 import type { Permission } from "@/src/store/state";
 
 /** How a notification gets the runner's attention. It is quiet when the app has given the cue. */
-export type Alert = "tone" | "vibration" | "quiet";
+export type Loudness = "tone" | "vibration" | "quiet";
 
 export interface NotificationSound {
-  readonly alert: Alert;
+  readonly loudness: Loudness;
   readonly signal: Signal;
 }
 
-/** Any of these may throw, reject or never answer, so each is called through the edge. */
+/** Any promise of these may reject or never answer, so each is asked for through the edge. */
 export interface Notifications {
+  /** Whether one that is scheduled moves with the wall clock, or counts down by itself. */
+  readonly followsClock: boolean;
   /** Replaces a notification with the same id. With no time, it is posted at once. */
   schedule(
     id: string,
@@ -20,22 +23,23 @@ export interface Notifications {
     body: string,
     sound: NotificationSound,
   ): Promise<void>;
-  /** Also takes away those that have been delivered. */
   cancel(ids: readonly string[]): Promise<void>;
   cancelAll(): Promise<void>;
-  /** Takes away all that have been delivered. */
+  /** Takes away one that has been delivered, which cancelling does not. */
+  dismiss(id: string): Promise<void>;
   dismissAll(): Promise<void>;
   pendingIds(): Promise<string[]>;
   /** While it is in front, the app itself gives the cues that are scheduled for after now. */
   hideInFront(): void;
   permissionStatus(): Promise<Permission>;
   requestPermission(): Promise<Permission>;
-  onTap(listener: () => void): void;
 }
 
 export interface LockScreenCard {
   readonly title: string;
   readonly body: string;
+  /** Gives it the Timer's colour. */
+  readonly stage: Pace | "paused";
   /** What the system counts down to, if time is passing. */
   readonly endsAt: number | null;
   readonly button: "pause" | "resume" | null;
@@ -57,16 +61,23 @@ export interface KeepAliveListener {
   /** True is evidence that the app is being kept alive, and false that it no longer is. */
   onBeat(isHolding: boolean): void;
   onCardPress(target: "card" | "pause" | "resume"): void;
+  /** Only the runner can keep that from happening again, in the phone's settings. */
+  onStoppedBySystem(): void;
 }
 
 export type VibrationKind = Signal | "pause";
 
-/** Each answers, within seconds, whether it reached the runner as far as the app can tell. */
+/** Each promise says, within seconds, whether it reached the runner as far as the app can tell. */
 export interface CueOutputs {
   /** Answers when the tone begins. */
   playTone(signal: Signal): Promise<boolean>;
-  /** Answers when the phrase ends. */
+  stopTone(): void;
+  /** Answers when the phrase is over, with whether it was begun. */
   speak(phrase: string): Promise<boolean>;
+  stopWords(): void;
+  /** Answers when it is over. */
   vibrate(kind: VibrationKind): Promise<boolean>;
-  stop(): void;
+  /** Holds the runner's music low for the words, where the platform allows it. */
+  dipMusic(): void;
+  raiseMusic(): void;
 }

@@ -32,9 +32,9 @@ export const latestBoundary = (stretch: Stretch, elapsedMs: number): Boundary | 
   stretch.boundaries.filter(({ atMs }) => atMs - STEP_ASIDE_MS <= elapsedMs).at(-1);
 
 /** The elapsed time of the next cue, or of stepping aside for it. */
-export const nextStepMs = (stretch: Stretch, elapsedMs: number): number =>
-  Math.min(
-    ...stretch.cues
-      .flatMap((cue) => (isBoundary(cue) ? [cue.atMs - STEP_ASIDE_MS, cue.atMs] : cue.atMs))
-      .filter((atMs) => atMs > elapsedMs),
-  );
+export function nextStepMs({ cues, boundaries }: Stretch, elapsedMs: number): number {
+  const firstAfter = (list: readonly Cue[], ms: number): number =>
+    list.find(({ atMs }) => atMs > ms)?.atMs ?? Infinity;
+  const stepAsideMs = firstAfter(boundaries, elapsedMs + STEP_ASIDE_MS) - STEP_ASIDE_MS;
+  return Math.min(firstAfter(cues, elapsedMs), stepAsideMs);
+}

@@ -18,8 +18,10 @@ test.each([
   ["near the next boundary", 1498, { withdrawnMs: 300_000, posted }, "1500 tone, 1800 tone"],
   ["long after the finish", 9000, {}, "1800 tone"],
 ])("wanted %s", (_, elapsedSec, change, expected) => {
-  const standing = { soundOn: true, withdrawnMs: null, posted: null, ...change };
-  const wanted = wantedNotifications(stretch, { ...standing, elapsedMs: elapsedSec * 1000 });
-  const listed = wanted.map(({ fireAt, alert }) => `${fireAt ? fireAt / 1000 : "now"} ${alert}`);
+  const situation = { soundOn: true, withdrawnMs: null, posted: null, ...change };
+  const wanted = wantedNotifications(stretch, { ...situation, elapsedMs: elapsedSec * 1000 });
+  const listed = wanted.map(
+    ({ fireAt, loudness }) => `${fireAt ? fireAt / 1000 : "now"} ${loudness}`,
+  );
   expect(listed.join(", ")).toBe(expected);
 });

@@ -1,16 +1,39 @@
+import { openSettings } from "expo-linking";
 import type { ReactElement } from "react";
 
 import { Notice } from "@/src/components/notice";
 import { useTrainerState } from "@/src/store/trainer-context";
+import { useFailureToast } from "@/src/store/use-failure-toast";
 
-import { areBackgroundCuesOff } from "../cue-trouble";
+import {
+  areBackgroundCuesOff,
+  areTonesMissing,
+  isVoiceMissing,
+  wasStoppedBySystem,
+} from "../cue-trouble";
 
 export function CueBanners({ onOpenSettings }: { onOpenSettings: () => void }): ReactElement {
-  const soundFailed = useTrainerState((state) => state.soundFailed);
+  const lacksTones = useTrainerState(areTonesMissing);
+  const lacksVoice = useTrainerState(isVoiceMissing);
+  const wasStopped = useTrainerState(wasStoppedBySystem);
   const areOff = useTrainerState(areBackgroundCuesOff);
+  const showFailure = useFailureToast();
   return (
     <>
-      {soundFailed && <Notice icon="volume-off" text="Cues couldn't play. The timer still runs." />}
+      {lacksTones && <Notice icon="volume-off" text="The last tone couldn't play." />}
+      {lacksVoice && (
+        <Notice
+          icon="voice-over-off"
+          text="The voice is missing. Check your phone's text-to-speech."
+        />
+      )}
+      {wasStopped && (
+        <Notice
+          icon="battery-alert"
+          text="Android stopped the cues. Allow background battery use."
+          onPress={() => void openSettings().catch(showFailure("open system settings"))}
+        />
+      )}
       {areOff && (
         <Notice
           icon="notifications-off"
