@@ -99,6 +99,7 @@ export class AudioSystem implements Room {
   endInterruption(shouldResume: boolean): void {
     const resumes = IS_ANDROID ? this.focus === "waiting" : shouldResume;
     if (this.focus === "waiting") this.setFocus("held");
+    if (resumes) this.system.stir();
     for (const player of this.interrupted.splice(0)) if (resumes) player.sound();
   }
 

@@ -104,7 +104,13 @@ export class Player {
     const isUnderWay = this.playing || this.starting;
     if (isUnderWay || this.trouble || this.leftMs <= 0 || !this.room.allowsAudioNow()) return;
     const loadMs = this.isLoaded ? 0 : this.room.loadMs(this.source);
-    this.starting = this.system.nativeTimeout(() => this.begin(), PLAYER_START_MS + loadMs);
+    // It loads in the app's own process, so not while that is asleep.
+    const begin = (): unknown => this.starting === timer && this.begin();
+    const timer = this.system.nativeTimeout(
+      () => this.system.whenAwake(begin),
+      PLAYER_START_MS + loadMs,
+    );
+    this.starting = timer;
   }
 
   /** Stops the sound, as the system does. With null, no event tells of it. */

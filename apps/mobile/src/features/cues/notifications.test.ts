@@ -62,7 +62,9 @@ describe("when the notifications fail", () => {
     for (const name of names) phone.bridge.fail(name, "throws");
     for (const action of [...Array(5).fill(["pause", "resume"]).flat(), "discard"]) {
       await phone.pass(MINUTE);
+      phone.unlock();
       actions[action]();
+      phone.lock();
     }
     phone.unlock();
     await phone.pass(3 * MINUTE);
