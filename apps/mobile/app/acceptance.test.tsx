@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import palette from "@/src/theme/palette.json";
 import { completionsOf } from "@/test/fixtures/completions";
-import { MINUTE, SECOND } from "@/test/launch";
+import { MINUTE, SECOND, tonesHeard } from "@/test/launch";
 import { phone } from "@/test/phone/phone";
 import {
   longPress,
@@ -63,7 +63,7 @@ test("3. At 5:00 the tone and Start running play, the background turns red and s
   expect(screen.getByRole("timer")).toHaveTextContent("0:01");
 
   await wait(SECOND);
-  expect(phone.log("tone", SECOND)).toMatchObject([{ at: 5 * MINUTE, what: "run" }]);
+  expect(tonesHeard()).toEqual(["300 run app"]);
   expect(phone.noticed("words", 5 * MINUTE)).toEqual(["Start running"]);
   expect(phone.noticed("notification")).toEqual([]);
   expect(colourBehind(screen.getByRole("heading", { name: "Run" }))).toBe(

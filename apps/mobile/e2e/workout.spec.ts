@@ -13,7 +13,8 @@ import {
 
 const MINUTE = 60_000;
 const HOLD = { delay: 800 };
-const WARM_UP = ["walk", "Start walking", "Warm-up, 5 minutes"];
+const WARM_UP = ["walk", "Start walking", "Warm-up, 5 minutes", "Walk briskly"];
+const FIRST_RUN = ["run", "Start running", "Run 1 of 8, 1 minute", "Go slow enough to talk"];
 const WEEK_ONE = { completions: completionsOf("w01d1", "w01d2", "w01d3") };
 
 /** Opens the app on a clock that moves only when the test moves it. */
@@ -52,13 +53,7 @@ test("checks 1, 2, 3, 6 and 12: a whole W1D1 runs to its checkmark, 2% and W1D2"
   await expect(page.getByText(/^Background cues are off/)).toBeVisible();
 
   await page.clock.runFor(5 * MINUTE + 1000);
-  expect(await heard(page)).toEqual([
-    ...WARM_UP,
-    "Get ready to run",
-    "run",
-    "Start running",
-    "Run 1 of 8, 1 minute",
-  ]);
+  expect(await heard(page)).toEqual([...WARM_UP, "Get ready to run", ...FIRST_RUN]);
   await expect(page.getByRole("timer")).toHaveText("0:59");
   await expect(page.getByRole("img", { name: "Segment 2 of 18" })).toBeVisible();
 
@@ -190,9 +185,7 @@ test("with the page hidden and every JS timer dead, the loop brings a boundary's
   await setHidden(page, true);
   await page.evaluate(() => (window.areTimersDead = true));
   expect(await heard(page)).toHaveLength(3);
-  await expect
-    .poll(async () => (await heard(page)).slice(3))
-    .toEqual(["run", "Start running", "Run 1 of 8, 1 minute"]);
+  await expect.poll(async () => (await heard(page)).slice(3)).toEqual(FIRST_RUN);
 });
 
 test("the banner leads to a true sentence, with no dead button, and the interval is a live region", async ({

@@ -15,7 +15,7 @@ test("a tap on the card opens the Timer, even in a pause", async () => {
   expect(screen.getByRole("timer")).toHaveTextContent("4:59");
 });
 
-test("a swipe-away keeps the tones going, and the app reloads for its voice after Done", async () => {
+test("a swipe-away keeps the tones going, and the new screens show the summary", async () => {
   phone.system.isSilenced = true;
   const trainer = await openApp();
   await startNextWorkout();
@@ -28,6 +28,5 @@ test("a swipe-away keeps the tones going, and the app reloads for its voice afte
   phone.unlock();
   await showScreens(trainer);
   await tap("Done");
-  await wait(SECOND);
-  expect(phone.reloadCount).toBe(1);
+  expect(screen.getByRole("progressbar")).toHaveTextContent("2%");
 });

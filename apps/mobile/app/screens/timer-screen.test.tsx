@@ -229,7 +229,7 @@ describe("the warm-up says that the phone can be locked", () => {
     ["notifications are refused", () => (phone.permission.state = "denied")],
     [
       "nothing keeps it alive",
-      () => phone.bridge.fail(IS_ANDROID ? "displayNotification" : "currentStatus", "throws"),
+      () => phone.bridge.fail(IS_ANDROID ? "displayNotification" : "play", "throws"),
     ],
   ])("but not if %s", async (_, breakIt) => {
     breakIt();
