@@ -1,5 +1,7 @@
 import { DeviceEventEmitter, Dimensions, Platform, type ScaledSize } from "react-native";
 
+import { phone as mockPhone } from "./phone/phone";
+
 // Jest's own View and Modal keep every prop. React Native's translate some and drop the rest.
 jest.unmock("react-native/Libraries/Components/View/View");
 jest.mock("react-native/Libraries/Components/View/ViewNativeComponent", () => {
@@ -12,6 +14,16 @@ jest.mock("react-native/Libraries/Components/View/ViewNativeComponent", () => {
     }
   }
   return { __esModule: true, default: NativeView };
+});
+
+// iOS does not present a Modal while the store page is presented, and does not try again.
+jest.mock("react-native/Libraries/Modal/Modal", () => {
+  const { createElement, useState } = jest.requireActual("react");
+  function Modal(props: object): unknown {
+    const [isRefused] = useState(mockPhone.pagesOpened.length > 0);
+    return isRefused ? null : createElement("Modal", props);
+  }
+  return { __esModule: true, default: Modal };
 });
 if (Platform.OS === "android") jest.dontMock("react-native/Libraries/Modal/Modal");
 

@@ -65,16 +65,6 @@ jest.mock("expo-web-browser", () => ({
   openBrowserAsync: (link: string) =>
     mockPhone.bridge.call("openBrowserAsync", () => mockPhone.pagesOpened.push(link)),
 }));
-// iOS does not present a Modal while the store page is presented, and does not try again.
-jest.mock("react-native/Libraries/Modal/Modal", () => {
-  const { createElement, useState } = jest.requireActual("react");
-  const { IS_ANDROID } = jest.requireActual("./phone/system");
-  function Modal(props: object): unknown {
-    const [isRefused] = useState(!IS_ANDROID && mockPhone.pagesOpened.length > 0);
-    return isRefused ? null : createElement("Modal", props);
-  }
-  return { __esModule: true, default: Modal };
-});
 jest.mock("expo-constants", () => ({
   __esModule: true,
   default: {

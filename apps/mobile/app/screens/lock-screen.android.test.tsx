@@ -30,3 +30,23 @@ test("a swipe-away keeps the tones going, and the new screens show the summary",
   await tap("Done");
   expect(screen.getByRole("progressbar")).toHaveTextContent("2%");
 });
+
+test("after Android has stopped the service, a banner leads to the app's settings", async () => {
+  const BANNER = /^Android stopped the cues/;
+  await openApp();
+  await startNextWorkout();
+  await wait(SECOND);
+  await onPhone(phone.lock);
+  await onPhone(() => phone.service.stopBySystem());
+  await wait(MINUTE);
+  await onPhone(phone.unlock);
+  await wait(3 * SECOND);
+  expect(screen.queryByText("You can lock your phone now")).toBeNull();
+  await tap(BANNER);
+  expect([phone.pagesOpened, phone.service.isStarted]).toEqual([["system settings"], true]);
+
+  await tap("End");
+  await tap("Discard");
+  await startNextWorkout();
+  expect(screen.queryByText(BANNER)).toBeNull();
+});

@@ -205,3 +205,16 @@ test.each([200, 1500])("a lock %i ms before a boundary still leaves its vibratio
     new Set([5 * MINUTE]),
   );
 });
+
+test("the engine sleeps through a toast and its own reports", async () => {
+  const { actions } = await launchAndStart("w01d1");
+  await phone.pass(10 * SECOND);
+  // Were it woken now, it would find this boundary due.
+  phone.moveClock(290 * SECOND);
+  actions.showToast("Hello");
+  actions.recordNotifications([]);
+  actions.reportCueHealth({ toneFailed: true });
+  expect(phone.bridge.count(/^play/, 10 * SECOND)).toBe(0);
+  actions.changeSettings({ voiceOn: false });
+  expect(phone.bridge.count(/^play/, 10 * SECOND)).toBe(1);
+});
