@@ -5,6 +5,7 @@ import * as fc from "fast-check";
 import { endsOf } from "@/test/fixtures/interval-ends";
 import { launch, SECOND } from "@/test/launch";
 import { phone, takeNewPhone } from "@/test/phone/phone";
+import { PLAYER_START_MS } from "@/test/phone/player";
 import { IS_ANDROID } from "@/test/phone/system";
 
 const WORKOUT = "w03d1";
@@ -148,7 +149,9 @@ function check({ stretches, moves, kills }) {
     .filter(({ at, to }) => to > at + LATEST_MS)
     .filter(({ at }) => !wasWithdrawn(at) && !isUnsettled(at) && !wasRushed(at));
   const late = due.filter((end) =>
-    tones.some((tone) => tone.from === "app" && isFor(end, tone) && tone.at > end.at + 500),
+    tones.some(
+      (tone) => tone.from === "app" && isFor(end, tone) && tone.at - PLAYER_START_MS > end.at + 500,
+    ),
   );
   const strays = tones
     .filter((tone) => !due.some((end) => isFor(end, tone)))
