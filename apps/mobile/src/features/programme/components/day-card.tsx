@@ -6,27 +6,27 @@ import {
   UNDER_WAY,
   workoutAt,
 } from "@couch-10k/plan";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { AppText } from "@/src/components/app-text";
 import { Icon } from "@/src/components/icon";
 import { LongPressable } from "@/src/components/long-pressable";
 import { SegmentedBar } from "@/src/components/segmented-bar";
-import { liveWorkoutId } from "@/src/store/state";
 import { useTrainerState } from "@/src/store/trainer-context";
 
 import { useResetAction } from "../use-reset-action";
 
 interface DayCardProps {
   workout: PlanWorkout;
+  isUnderWay: boolean;
   onOpen: (workout: PlanWorkout) => void;
 }
 
-export function DayCard({ workout, onOpen }: DayCardProps): ReactElement {
+export const DayCard = memo(function DayCard(props: DayCardProps): ReactElement {
+  const { workout, isUnderWay, onOpen } = props;
   const completion = useTrainerState((state) => state.completions[workout.id]);
   const isNext = useTrainerState((state) => workoutAt(state.progress) === workout) && !completion;
-  const isUnderWay = useTrainerState((state) => liveWorkoutId(state) === workout.id);
   const reset = useResetAction([workout], `Reset Week ${workout.week} Day ${workout.day}`);
   const title = `Day ${workout.day}${workout.isEvent ? ` · ${EVENT_NAME}` : ""}`;
   const durations = describeDurations(workout);
@@ -60,4 +60,4 @@ export function DayCard({ workout, onOpen }: DayCardProps): ReactElement {
       <SegmentedBar workout={workout} height={18} />
     </LongPressable>
   );
-}
+});

@@ -1,15 +1,16 @@
 import { formatDuration, type PlanWorkout, workoutById, workoutTitle } from "@couch-10k/plan";
 import { countedName } from "@couch-10k/timer";
 import { useIsFocused } from "@react-navigation/native";
-import { type ReactElement, useDeferredValue } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { AppText, CompactText } from "@/src/components/app-text";
 import { Icon } from "@/src/components/icon";
 import { Touchable } from "@/src/components/touchable";
-import { liveWorkoutId } from "@/src/store/state";
 import { useActions, useTrainerState } from "@/src/store/trainer-context";
 import { useCurrentInterval } from "@/src/store/use-current-interval";
+
+import { useLiveWorkoutId } from "../use-live-workout-id";
 
 function LiveCard({ workout }: { workout: PlanWorkout }): ReactElement {
   const { openTimer } = useActions();
@@ -46,8 +47,7 @@ function LiveCard({ workout }: { workout: PlanWorkout }): ReactElement {
 }
 
 export function LiveWorkoutCard(): ReactElement | null {
-  // At Start this is under the Timer, which is drawn first.
-  const liveId = useDeferredValue(useTrainerState(liveWorkoutId));
+  const liveId = useLiveWorkoutId();
   if (!liveId) return null;
   return (
     <CompactText>

@@ -6,6 +6,7 @@ import { AppText } from "@/src/components/app-text";
 import { TouchShield } from "@/src/components/touch-shield";
 import { useTrainerState } from "@/src/store/trainer-context";
 
+import { useLiveWorkoutId } from "../use-live-workout-id";
 import { DayCard } from "./day-card";
 
 interface WeekDaysProps {
@@ -16,6 +17,7 @@ interface WeekDaysProps {
 export function WeekDays({ week, onOpen }: WeekDaysProps): ReactElement {
   const workouts = workoutsOfWeek(week);
   const percent = useTrainerState((state) => percentComplete(workouts, state.completions));
+  const liveId = useLiveWorkoutId();
   const isAnyDone = useTrainerState((state) => Object.keys(state.completions).length > 0);
   return (
     <View className="gap-2 px-4">
@@ -33,7 +35,12 @@ export function WeekDays({ week, onOpen }: WeekDaysProps): ReactElement {
         </AppText>
       )}
       {workouts.map((workout) => (
-        <DayCard key={workout.id} workout={workout} onOpen={onOpen} />
+        <DayCard
+          key={workout.id}
+          workout={workout}
+          isUnderWay={workout.id === liveId}
+          onOpen={onOpen}
+        />
       ))}
       {isAnyDone && (
         <AppText variant="hint">Long-press a completed day or week to reset it.</AppText>
