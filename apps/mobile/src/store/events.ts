@@ -28,8 +28,8 @@ export type TrainerEvents = {
   move: Move;
   screenRequest: ScreenRequest;
   resetAll: undefined;
-  /** The wall clock has leapt ahead: it was set forward, or the phone has slept. */
-  clockLeap: undefined;
+  /** The store has caught up with the clock, which leaps if it is set forward or the phone sleeps. */
+  tick: { hasClockLeapt: boolean };
   /** React is gone while the app lives on, as when Android destroys its activity. */
   unmount: undefined;
 };

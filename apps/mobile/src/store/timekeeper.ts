@@ -99,7 +99,7 @@ export function createTimekeeper(
       setState({ elapsedSec, undoableSkips });
     }
     waitForNextChange(now);
-    if (leapMs > 0) events.emit("clockLeap");
+    events.emit("tick", { hasClockLeapt: leapMs > 0 });
     return now;
   }
 

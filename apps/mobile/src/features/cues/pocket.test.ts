@@ -206,7 +206,7 @@ test.each([200, 1500])("a lock %i ms before a boundary still leaves its vibratio
   );
 });
 
-test("the engine sleeps through a toast and its own reports", async () => {
+test("the engine sleeps through a toast and its own reports, and cues with the store's tick", async () => {
   const { actions } = await launchAndStart("w01d1");
   await phone.pass(10 * SECOND);
   // Were it woken now, it would find this boundary due.
@@ -215,6 +215,7 @@ test("the engine sleeps through a toast and its own reports", async () => {
   actions.recordNotifications([]);
   actions.reportCueHealth({ toneFailed: true });
   expect(phone.bridge.count(/^play/, 10 * SECOND)).toBe(0);
-  actions.changeSettings({ voiceOn: false });
-  expect(phone.bridge.count(/^play/, 10 * SECOND)).toBe(1);
+  actions.tick();
+  // On Android the quiet track plays too.
+  expect(phone.bridge.count(/^play/, 10 * SECOND)).toBe(IS_ANDROID ? 2 : 1);
 });

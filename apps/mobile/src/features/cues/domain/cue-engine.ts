@@ -31,7 +31,7 @@ export function startCueEngine(store: TrainerStore, devices: CueDevices): void {
   const { state, events, actions } = store;
   const { edge } = devices;
   const { clock } = edge;
-  const setAlarm = createAlarm(clock, wake);
+  const setAlarm = createAlarm(clock, actions.tick);
   const announcer = createAnnouncer(devices.outputs, clock, {
     onHealth: actions.reportCueHealth,
     onIdle: updateKeepAlive,
@@ -45,7 +45,7 @@ export function startCueEngine(store: TrainerStore, devices: CueDevices): void {
     onBeat(isHolding) {
       keeper.noteBeat(isHolding);
       clock.runOverdue();
-      wake();
+      actions.tick();
     },
     onCardPress: (target) => (target === "card" ? actions.openTimer() : actions[target]()),
     onStoppedBySystem: () => actions.reportCueHealth({ wasStoppedBySystem: true }),
@@ -120,11 +120,6 @@ export function startCueEngine(store: TrainerStore, devices: CueDevices): void {
     updateKeepAlive();
   }
 
-  function wake(): void {
-    actions.tick();
-    update();
-  }
-
   function follow(move: Move): void {
     const { kind } = move;
     session = move.session;
@@ -142,9 +137,10 @@ export function startCueEngine(store: TrainerStore, devices: CueDevices): void {
   }
 
   events.on("move", follow);
-  events.on("clockLeap", () => {
+  // The screen's own second comes this way too, so a cue never waits for its rendering.
+  events.on("tick", ({ hasClockLeapt }) => {
     update();
-    if (stretch) net.retime();
+    if (stretch && hasClockLeapt) net.retime();
   });
   // With the activity, Android takes the wake lock.
   events.on("unmount", keeper.renew);
@@ -153,7 +149,8 @@ export function startCueEngine(store: TrainerStore, devices: CueDevices): void {
     const hasComeOrGone = isForeground !== before.isForeground;
     if (before.settings.voiceOn && !settings.voiceOn) announcer.stopWords();
     if (hasComeOrGone) keeper.renew();
-    if (hasComeOrGone || settings !== before.settings || permission !== before.permission) wake();
+    const hasChanged = settings !== before.settings || permission !== before.permission;
+    if (hasComeOrGone || hasChanged) actions.tick();
   });
   update();
 }
