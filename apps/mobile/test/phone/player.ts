@@ -30,6 +30,7 @@ export class Player {
 
   /** Either way it ignores play() until it is given its source again. */
   private trouble: "error" | "buffering" | null = null;
+  private replaceCount = 0;
   private positionMs = 0;
   private startedAt = 0;
   private playWhenReady = false;
@@ -163,6 +164,7 @@ export class Player {
 
   replace(): void {
     this.bridge.ask("replace", () => {
+      this.replaceCount += 1;
       this.trouble = null;
       this.isLoaded = false;
       // It throws away a load in progress.
@@ -172,6 +174,10 @@ export class Player {
   }
 
   seekTo(seconds: number): Promise<void> {
-    return this.bridge.call("seekTo", () => this.moveTo(seconds * 1000));
+    const { replaceCount } = this;
+    // It cannot reach a later source: Android runs both in turn (AudioModule.kt:490,536).
+    return this.bridge.call("seekTo", () => {
+      if (replaceCount === this.replaceCount) this.moveTo(seconds * 1000);
+    });
   }
 }

@@ -48,6 +48,10 @@ function endOfInterval({ id, elapsed }) {
   return end;
 }
 
+const followsBoundary = (model) =>
+  model.state === "running" &&
+  endOfInterval(model) !== endOfInterval({ ...model, elapsed: Math.max(model.elapsed - 400, 0) });
+
 const MODEL = {
   start: (model, id) =>
     model.state === "finished" || model.id === id
@@ -55,7 +59,8 @@ const MODEL = {
       : { ...idle(model.done), id, state: "running" },
   pause: (model) => (model.state === "running" ? { ...model, state: "paused" } : model),
   resume: (model) => (model.state === "paused" ? { ...model, state: "running" } : model),
-  skip: (model) => (isLive(model) ? withElapsed(model, endOfInterval(model)) : model),
+  skip: (model) =>
+    isLive(model) && !followsBoundary(model) ? withElapsed(model, endOfInterval(model)) : model,
   resetTimer: (model) => (isLive(model) ? { ...model, state: "paused", elapsed: 0 } : model),
   markComplete: (model) => (isLive(model) ? finished(model) : model),
   discard: (model) => (isLive(model) ? idle(model.done) : model),
