@@ -65,18 +65,20 @@ async function play(steps) {
   const kills = [];
   let trainer;
 
-  function noteSession(session) {
+  function noteSession(session, from = phone.now()) {
     const zero = session?.state === "running" && zeroAt(session) - (Date.now() - phone.now());
     const open = stretches.find(({ to }) => to === Infinity);
     if (open?.zero === zero) return;
     if (open) open.to = phone.now();
-    if (zero !== false) stretches.push({ zero, from: phone.now(), to: Infinity });
+    if (zero !== false) stretches.push({ zero, from, to: Infinity });
   }
 
   async function open() {
+    // The cues begin before the launch is over.
+    const launchedAt = phone.now();
     trainer = await launch();
     moves.push(phone.now());
-    noteSession(trainer.state.getState().session);
+    noteSession(trainer.state.getState().session, launchedAt);
     trainer.events.on("move", ({ kind, session }) => {
       if (kind === "timeUp") return;
       moves.push(phone.now());
