@@ -54,6 +54,16 @@ describe("the lock screen", () => {
     expect(card()).toMatchObject({ text: "10K Event / Week 12 · Day 3", secondsLeft: 4079 });
   });
 
+  test("is as soon right again if the runner keeps glancing at the app", async () => {
+    await runLockedUntil(25 * MINUTE + SECOND);
+    phone.service.swipeCardAway();
+    for (const glance of [phone.unlock, phone.lock, phone.unlock, phone.lock]) {
+      glance();
+      await phone.pass(15 * SECOND);
+    }
+    expect(card().text).toMatch(/^Cool-down walk/);
+  });
+
   test("pauses, with no wake lock, and resumes an hour later", async () => {
     phone.system.isSilenced = true;
     await runLockedUntil(MINUTE);

@@ -44,6 +44,7 @@ export function createService({ clock, attempt }: Edge, listener: KeepAliveListe
   const retry = createRetry(clock, reconcile);
   const setRedraw = createAlarm(clock, () => {
     shown = null;
+    setRedraw(REDRAW_EVERY_MS);
     reconcile();
   });
   /** Ending any of them ends whichever service is running, so only a stop may. */
@@ -115,7 +116,6 @@ export function createService({ clock, attempt }: Edge, listener: KeepAliveListe
       if (step) retry.later();
       else retry.reset();
       reconciledAt = clock.now();
-      setRedraw(wanted ? REDRAW_EVERY_MS : Infinity);
     });
   }
 
@@ -138,6 +138,7 @@ export function createService({ clock, attempt }: Edge, listener: KeepAliveListe
     show(card) {
       if (isEqual(card, wanted)) return;
       wanted = card;
+      setRedraw(card ? REDRAW_EVERY_MS : Infinity);
       reconcile();
     },
     isRunning: () => phase === "running" || phase === "unconfirmed",
