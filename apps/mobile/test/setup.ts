@@ -32,17 +32,17 @@ jest.mock("expo-haptics", () => ({
 }));
 jest.mock("react-native-background-timer", () => ({
   __esModule: true,
-  default: mockModule(() => mockPhone.service.backgroundTimer),
+  default: mockModule(() => mockPhone.background.api),
 }));
 jest.mock("react-native-notify-kit", () => ({
   __esModule: true,
   ...jest.requireActual("react-native-notify-kit/dist/types/Notification.js"),
   ...jest.requireActual("react-native-notify-kit/dist/types/NotificationAndroid.js"),
-  default: mockModule(() => mockPhone.service.notifyKit),
+  default: mockModule(() => mockPhone.service.api),
 }));
 jest.mock("expo", () => ({
   ...jest.requireActual("expo"),
-  isRunningInExpoGo: () => mockPhone.service.isExpoGo,
+  isRunningInExpoGo: () => mockPhone.system.isExpoGo,
 }));
 jest.mock("expo-font", () => {
   const actual = jest.requireActual("expo-font");
@@ -103,4 +103,4 @@ console.error = (message, ...rest) => {
 };
 
 beforeEach(takeNewPhone);
-afterEach(() => expect(mockPhone.service.crashes).toEqual([]));
+afterEach(() => expect(mockPhone.system.crashes).toEqual([]));

@@ -37,13 +37,13 @@ test("after Android has stopped the service, a banner leads to the app's setting
   await startNextWorkout();
   await wait(SECOND);
   await onPhone(phone.lock);
-  await onPhone(() => phone.service.stopBySystem());
+  await onPhone(() => phone.service.demote());
   await wait(MINUTE);
   await onPhone(phone.unlock);
   await wait(3 * SECOND);
   expect(screen.queryByText("You can lock your phone now")).toBeNull();
   await tap(BANNER);
-  expect([phone.pagesOpened, phone.service.isStarted]).toEqual([["system settings"], true]);
+  expect([phone.pagesOpened, phone.service.state]).toEqual([["system settings"], "foreground"]);
 
   await tap("End");
   await tap("Discard");

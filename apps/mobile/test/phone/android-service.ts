@@ -1,10 +1,10 @@
-import { DeviceEventEmitter } from "react-native";
 import type { AndroidChannel, Event, Notification } from "react-native-notify-kit";
 import { EventType } from "react-native-notify-kit/dist/types/Notification.js";
 import validateAndroidChannel from "react-native-notify-kit/dist/validators/validateAndroidChannel.js";
 import validateNotification from "react-native-notify-kit/dist/validators/validateNotification.js";
 
 import type { Bridge } from "./bridge";
+import { INSTALLED } from "./installed-sources";
 import type { NotificationCentre } from "./notification-centre";
 import type { PermissionSystem } from "./permission-system";
 import { IS_ANDROID, type System } from "./system";
@@ -13,32 +13,28 @@ import { IS_ANDROID, type System } from "./system";
 const FIRST_TASK_MS = 500;
 /** A service goes on stopping after the call has answered, and takes a new one with it. */
 const STOPPING_MS = 600;
+/** Android stops a service that is no longer in the foreground once the app has been idle. */
+const IDLE_MS = 60_000;
+/** NotificationEvent.java:42. */
+const FG_TIMEOUT: number = 9;
 
-/** react-native-notify-kit's foreground service, and react-native-background-timer. */
+/** react-native-notify-kit's foreground service and its card. */
 export class AndroidService {
-  /** The service's notification, while it is running. */
+  /** A demoted service is an ordinary one, which may take no audio focus and cannot vibrate. */
+  state: "stopped" | "foreground" | "demoted" = "stopped";
+  /** The notification that is on show. It can outlast the service, and be missing beside it. */
   card: Notification | null = null;
-  /** The service itself, which outlasts its card if only its task is ended. */
-  isStarted = false;
-  isLockHeld = false;
-  openTasks = 0;
-  /** Expo Go has neither library. */
-  isExpoGo = false;
   /** The call answers, and nothing starts. */
   failsSilently = false;
   isChannelBlocked = false;
-  /** What would have ended the process, or failed for want of a native module. */
-  readonly crashes: string[] = [];
+  openTasks = 0;
+  onChange = (): void => {};
 
   /** What the library keeps from the start of a service until its stop, or its task's end. */
   private firstCard: Notification | null = null;
-  /** One that was refused does not appear when the permission comes. */
-  private wasCardAllowed = false;
   private task: (() => Promise<void>) | null = null;
   private listeners: Partial<Record<"front" | "back", (event: Event) => unknown>> = {};
   private readonly channels = new Set<string>();
-  private readonly timers = new Set<number>();
-  private timerCount = 0;
   private hasRunTask = false;
 
   constructor(
@@ -48,10 +44,15 @@ export class AndroidService {
     private readonly notifications: NotificationCentre,
   ) {}
 
-  /** Android ignores the wake lock of an app that has no service. */
-  private set(change: Partial<Pick<AndroidService, "card" | "isStarted" | "isLockHeld">>): void {
-    Object.assign(this, change);
-    this.system.hold(this, this.isLockHeld && this.card !== null);
+  private setState(state: AndroidService["state"]): void {
+    this.state = state;
+    this.onChange();
+  }
+
+  /** Only a service that is in the foreground takes its card with it. */
+  private leaveForeground(state: "stopped" | "demoted"): void {
+    if (this.state === "foreground") this.card = null;
+    if (this.state !== "stopped") this.setState(state);
   }
 
   private startTask(): void {
@@ -63,7 +64,7 @@ export class AndroidService {
       // Whichever service is running by then.
       this.system.soon(() => {
         this.firstCard = null;
-        this.set({ card: null });
+        this.leaveForeground("demoted");
       });
     };
     const delayMs = this.hasRunTask ? 0 : FIRST_TASK_MS;
@@ -71,16 +72,26 @@ export class AndroidService {
     this.system.soon(() => this.system.runInApp(process, () => void run()), delayMs);
   }
 
-  private display(card: Notification): void {
-    if (!this.card && !this.system.isForeground)
+  private start(card: Notification): void {
+    if (this.state === "foreground") return;
+    if (!this.system.isForeground && !this.firstCard) {
       throw new Error("ForegroundServiceStartNotAllowed");
-    if (!this.channels.has(String(card.android?.channelId))) this.crashes.push("no channel");
-    if (this.failsSilently || !card.android?.asForegroundService) return;
-    if (this.firstCard && !this.isStarted) return void this.crashes.push("no startForeground");
-    if (!this.firstCard) this.startTask();
-    this.firstCard ??= card;
-    this.wasCardAllowed = this.isAllowed && !this.isChannelBlocked;
-    this.set({ card, isStarted: true });
+    }
+    // A known id is answered with notify() alone (ForegroundService.java:293).
+    if (this.firstCard) return void this.system.crashes.push("no startForeground");
+    this.firstCard = card;
+    this.setState("foreground");
+    this.startTask();
+  }
+
+  /** NotificationManager.java:707-730. */
+  private display(card: Notification): void {
+    const isAllowed = this.permission.state === "granted";
+    if (!this.channels.has(String(card.android?.channelId))) this.system.crashes.push("no channel");
+    if (this.failsSilently) return;
+    if (card.android?.asForegroundService) this.start(card);
+    else if (!isAllowed) throw new Error("POST_NOTIFICATIONS permission is not granted");
+    if (isAllowed && !this.isChannelBlocked) this.card = card;
     this.send({ type: EventType.DELIVERED, detail: {} });
   }
 
@@ -96,7 +107,7 @@ export class AndroidService {
     // As Android 16 does.
     const isFolded = this.notifications.onShow.size > 0 && !this.card?.android?.colorized;
     if (!button || isFolded) throw new Error(`The lock screen has no ${title} button`);
-    if (this.card?.android?.autoCancel) this.crashes.push("the button took the card away");
+    if (this.card?.android?.autoCancel) this.system.crashes.push("the button took the card away");
     this.system.stir();
     this.send({ type: EventType.ACTION_PRESS, detail: { pressAction: button.pressAction } });
   }
@@ -108,102 +119,74 @@ export class AndroidService {
     this.system.setForeground(true);
   }
 
-  /** The library posts it again, as it first was, and tells no one. */
+  /** While its service runs, the library posts it again as it first was. */
   swipeCardAway(): void {
+    this.system.stir();
     this.card &&= this.firstCard;
+    if (this.card && !INSTALLED.tellsOfSwipedCard) return;
+    this.send({ type: EventType.DISMISSED, detail: {} });
   }
 
-  /** As with Restricted battery use. Neither the library nor JS is told. */
+  /** As with Restricted battery use. The card stays, and neither the library nor JS is told. */
+  demote(): void {
+    const { system } = this;
+    const { leftForegroundAt } = system;
+    this.setState("demoted");
+    system.soon(() => {
+      const hasBeenIdle = !system.isForeground && system.leftForegroundAt === leftForegroundAt;
+      if (hasBeenIdle && this.state === "demoted") this.stopBySystem();
+    }, IDLE_MS);
+  }
+
+  /** What follows a demotion. */
   stopBySystem(): void {
-    this.set({ card: null, isStarted: false });
+    this.system.stir();
+    this.setState("stopped");
+    if (!INSTALLED.tellsOfServiceEnd || !this.firstCard) return;
+    this.firstCard = null;
+    this.send({ type: FG_TIMEOUT, detail: {} });
   }
 
   /** It is sent at once, on the thread that all the library's calls pass. Only its answer waits. */
   private stop(): Promise<void> {
     const send = (): void => {
+      // It starts a service in order to stop it (ForegroundService.java:152,173,539).
+      const isRefused = this.state === "stopped" && !this.system.isForeground;
+      if (isRefused) this.system.crashes.push("defensive startForeground");
       this.firstCard = null;
-      this.system.soon(() => this.set({ card: null, isStarted: false }), STOPPING_MS);
+      this.system.soon(() => this.leaveForeground("stopped"), STOPPING_MS);
     };
     return this.bridge.callInOrder("stopForegroundService", send);
   }
 
-  private get isAllowed(): boolean {
-    return this.permission.state === "granted";
-  }
-
-  dropWakeLock(): void {
-    this.set({ isLockHeld: false });
+  /** An app cannot cancel the card of a service that is in the foreground. */
+  private cancel(): void {
+    if (this.state !== "foreground") this.card = null;
   }
 
   endProcess(): void {
-    this.set({ card: null, isStarted: false, isLockHeld: false });
-    Object.assign(this, {
-      firstCard: null,
-      task: null,
-      listeners: {},
-      openTasks: 0,
-      hasRunTask: false,
-    });
-    DeviceEventEmitter.removeAllListeners("backgroundTimer");
+    this.leaveForeground("stopped");
+    this.firstCard = null;
+    this.task = null;
+    this.listeners = {};
+    this.openTasks = 0;
+    this.hasRunTask = false;
   }
 
-  private linked<Api>(api: Api): Api {
-    if (IS_ANDROID && !this.isExpoGo) return api;
-    this.crashes.push("a library that is not linked was used");
-    throw new Error("The native module could not be found");
-  }
-
-  get notifyKit(): object {
-    const { bridge } = this;
-    return this.linked({
+  /** What stands in for notify-kit, which is not linked on iOS. */
+  get api(): object {
+    const { bridge, system } = this;
+    system.requireModule(IS_ANDROID && !system.isExpoGo);
+    return {
       createChannel: (channel: AndroidChannel) =>
         bridge.call("createChannel", () => this.channels.add(validateAndroidChannel(channel).id)),
       displayNotification: (card: Notification) =>
         bridge.call("displayNotification", () => this.display(validateNotification(card))),
+      cancelDisplayedNotification: () => bridge.call("removeCard", () => this.cancel()),
       stopForegroundService: () => this.stop(),
-      getDisplayedNotifications: () =>
-        bridge.call("getDisplayedNotifications", () =>
-          this.card && this.wasCardAllowed ? [{ id: this.card.id }] : [],
-        ),
-      getNotificationSettings: () =>
-        bridge.call("getNotificationSettings", () => ({
-          authorizationStatus: Number(this.isAllowed),
-        })),
-      isChannelBlocked: () => bridge.call("isChannelBlocked", () => this.isChannelBlocked),
       registerForegroundService: (task: () => Promise<void>) => (this.task = task),
       onBackgroundEvent: (listener: () => unknown) => (this.listeners.back = listener),
       onForegroundEvent: (listener: () => unknown) => (this.listeners.front = listener),
-    });
-  }
-
-  /** A Handler counts only the time that the CPU is awake. */
-  private postDelayed(run: () => void, dueAt: number): void {
-    const { system } = this;
-    const check = (): void => (performance.now() < dueAt ? this.postDelayed(run, dueAt) : run());
-    system.nativeTimeout(() => system.whenAwake(check), dueAt - performance.now());
-  }
-
-  get backgroundTimer(): object {
-    const { system } = this;
-    const { process } = system;
-    return this.linked({
-      start: () => {
-        this.set({ isLockHeld: true });
-        system.soon(() =>
-          system.runInApp(process, () => DeviceEventEmitter.emit("backgroundTimer")),
-        );
-      },
-      stop: () => this.dropWakeLock(),
-      setTimeout: (callback: () => void, ms: number) => {
-        const id = (this.timerCount += 1);
-        this.timers.add(id);
-        // The native timer cannot be called off, so it wakes JS even after clearTimeout.
-        const fire = (): void =>
-          system.runInApp(process, () => this.timers.delete(id) && callback());
-        this.postDelayed(fire, performance.now() + ms);
-        return id;
-      },
-      clearTimeout: (id: number) => this.timers.delete(id),
-    });
+    };
   }
 }

@@ -1,5 +1,6 @@
 import { AndroidService } from "./android-service";
 import { AudioSystem } from "./audio-system";
+import { BackgroundTimer } from "./background-timer";
 import { Bridge } from "./bridge";
 import { INSTALLED } from "./installed-sources";
 import { NotificationCentre } from "./notification-centre";
@@ -20,7 +21,12 @@ class Phone {
     this.permission,
     this.notifications,
   );
-  readonly audio = new AudioSystem(this.system, this.bridge, () => this.service.card !== null);
+  readonly background = new BackgroundTimer(this.system, this.bridge, this.service);
+  readonly audio = new AudioSystem(
+    this.system,
+    this.bridge,
+    () => this.service.state === "foreground",
+  );
   readonly speech = new SpeechEngine(this.system, this.bridge, this.audio);
   readonly storage = new Storage(this.system, this.bridge);
   /** What the app has written to the phone's log. */
@@ -48,6 +54,7 @@ class Phone {
     this.system.endProcess();
     this.audio.endProcess();
     this.service.endProcess();
+    this.background.endProcess();
     this.speech.cutOff();
     this.speech.isShutDown = false;
     this.notifications.handler = null;
@@ -63,8 +70,8 @@ class Phone {
   /** This or Back destroys the activity, and JS lives on. A test with screens unmounts them too. */
   swipeAway(): void {
     this.lock();
-    this.service.dropWakeLock();
-    if (!INSTALLED.speechEndsWithActivity && !this.service.isExpoGo) return;
+    if (IS_ANDROID) this.background.release();
+    if (!INSTALLED.speechEndsWithActivity && !this.system.isExpoGo) return;
     this.speech.cutOff();
     this.speech.isShutDown = true;
   }
@@ -103,7 +110,7 @@ class Phone {
   /** React Native's Vibration on Android. */
   vibrate(pattern: number[]): void {
     const { system } = this;
-    const isAllowed = system.isForeground || (IS_ANDROID && this.service.card !== null);
+    const isAllowed = system.isForeground || this.service.state === "foreground";
     const isDropped = !this.isMediaVibrationOn || (system.isSilenced && pattern.length <= 3);
     if (isAllowed && !isDropped) system.perceive("vibration", pattern.join(), "app");
   }
@@ -121,10 +128,10 @@ class Phone {
   get leftovers(): string[] {
     const { notifications, audio, service } = this;
     const held = {
-      service: service.isStarted,
+      service: service.state !== "stopped",
       card: service.card !== null,
       task: service.openTasks > 0,
-      "wake lock": service.isLockHeld,
+      [IS_ANDROID ? "wake lock" : "background task"]: this.background.isHeld,
       focus: audio.focus !== "none",
     };
     return [

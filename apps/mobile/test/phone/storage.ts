@@ -18,10 +18,13 @@ export class Storage {
   readonly writes: string[] = [];
   /** Makes calls fail by their kind and their key. A write that throws found no room on the disk. */
   faultOf: (call: Call, key: string) => Fault | undefined = () => undefined;
+  /** How many of Android's next tries to open the database fail. */
+  failingOpens = 0;
 
   /** The changes that iOS has made to its manifest in memory, and failed to write. */
   private readonly unwritten = new Map<string, string | null>();
   private process: object | null = null;
+  private isOpen = false;
   private lastCall: Promise<unknown> = Promise.resolve();
   private releaseHungCall: (() => void) | undefined;
 
@@ -50,10 +53,23 @@ export class Storage {
     this.releaseHungCall?.();
   }
 
+  /** Each call has two tries (ReactDatabaseSupplier.java:74-106). */
+  private openDatabase(): void {
+    for (let tries = 0; tries < 2 && !this.isOpen; tries += 1) {
+      if (tries > 0 && INSTALLED.deletesUnopenedDatabase) this.texts.clear();
+      if (this.failingOpens > 0) this.failingOpens -= 1;
+      else this.isOpen = true;
+    }
+    if (this.isOpen) return;
+    if (INSTALLED.throwsIfUnopened) this.system.crashes.push("SQLiteException");
+    throw new Error("Database Error");
+  }
+
   private enqueue<T>(call: Call, key: string, effect: (touchDisk: () => void) => T): Promise<T> {
     const { process } = this.system;
     if (process !== this.process) {
       this.process = process;
+      this.isOpen = false;
       this.lastCall = Promise.resolve();
       this.unwritten.clear();
     }
@@ -67,7 +83,11 @@ export class Storage {
         if (fault === "throws") throw new Error(`${call} failed`);
       };
       const lateness = fault === "answers 5 s late" ? fault : undefined;
-      return this.bridge.call(call, () => effect(touchDisk), lateness);
+      const perform = (): T => {
+        if (IS_ANDROID) this.openDatabase();
+        return effect(touchDisk);
+      };
+      return this.bridge.call(call, perform, lateness);
     };
     const answer = this.lastCall.then(run, run);
     this.lastCall = answer;

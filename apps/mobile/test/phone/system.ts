@@ -5,6 +5,8 @@ const START_OF_TESTS = Date.parse("2027-01-06T07:00:00Z");
 
 /** With nothing holding it, iOS suspends the app and Android lets the CPU sleep. */
 const SLEEPS_AFTER_MS = IS_ANDROID ? 1000 : 5000;
+/** With a background task iOS waits this long, and then ends the task (RNBackgroundTimer.m:24). */
+const BACKGROUND_TASK_MS = 25_000;
 
 /** Something that reached the runner. `at` is true time, whatever the phone's clocks say. */
 export interface Perceived {
@@ -19,12 +21,17 @@ export type Timer = ReturnType<typeof setTimeout>;
 /** The operating system: the app's process, its clocks, and when its code may run. */
 export class System {
   readonly perceived: Perceived[] = [];
+  /** What would have ended the process, or failed for want of a native module. */
+  readonly crashes: string[] = [];
   isSilenced = false;
   isInCall = false;
+  /** It has no patches, and no native module but Expo's own. */
+  isExpoGo = false;
   isForeground = false;
   /** iOS's `inactive`, as under a prompt. */
   isCovered = false;
   leftForegroundAt = -Infinity;
+  hasBackgroundTask = false;
   /** The times that JS has been run in the background. */
   wakeUps = 0;
   /** Identifies the app's process while there is one. */
@@ -86,6 +93,12 @@ export class System {
     this.perceived.push({ at: this.now(), kind, what, from });
   }
 
+  requireModule(isLinked: boolean): void {
+    if (isLinked) return;
+    this.crashes.push("a library that is not linked was used");
+    throw new Error("The native module could not be found");
+  }
+
   whenAwake(run: () => void): void {
     if (this.asleepSince === null) run();
     else this.untilAwake.push(run);
@@ -100,14 +113,27 @@ export class System {
     });
   }
 
+  private sleepUnlessHeld(): void {
+    if (this.isForeground || this.holders.size > 0) return;
+    this.asleepSince = this.now();
+    this.hasBackgroundTask = false;
+  }
+
+  setBackgroundTask(isHeld: boolean): void {
+    if (this.asleepSince !== null) return;
+    // A new task adds nothing to the time of one that is running out.
+    if (isHeld === this.hasBackgroundTask) return;
+    this.hasBackgroundTask = isHeld;
+    this.stir();
+  }
+
   /** Wakes the phone for a moment, as an alarm or a press on the lock screen does. */
   stir(): void {
     this.sleptMs += this.now() - (this.asleepSince ?? this.now());
     this.asleepSince = null;
     clearTimeout(this.sleepTimer);
-    this.sleepTimer = this.nativeTimeout(() => {
-      if (!this.isForeground && this.holders.size === 0) this.asleepSince = this.now();
-    }, SLEEPS_AFTER_MS);
+    const awakeMs = this.hasBackgroundTask ? BACKGROUND_TASK_MS : SLEEPS_AFTER_MS;
+    this.sleepTimer = this.nativeTimeout(() => this.sleepUnlessHeld(), awakeMs);
     const held = this.untilAwake.splice(0);
     if (held.length > 0) this.soon(() => held.forEach((run) => run()));
   }
@@ -143,6 +169,7 @@ export class System {
     this.process = null;
     this.isForeground = false;
     this.holders.clear();
+    this.hasBackgroundTask = false;
     this.untilAwake = [];
     this.untilForeground = [];
     this.appStateListeners = [];

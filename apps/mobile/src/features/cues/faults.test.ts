@@ -17,7 +17,7 @@ const EVERY_WORKOUT = [
   ...(IS_ANDROID
     ? [
         ...["setNotificationChannel", "getAvailableVoicesAsync", "replace", "createChannel"],
-        ...["displayNotification", "getDisplayedNotifications", "stopForegroundService"],
+        ...["displayNotification", "removeCard", "stopForegroundService"],
       ]
     : []),
 ];
@@ -32,10 +32,6 @@ const PROVOKED = {
   cancelAll: () => phone.bridge.fail("cancel", "throws", 1),
   impactAsync: () => (phone.speech.isDead = true),
   stopSpeaking: () => (phone.speech.stallsAt = "end"),
-  ...(IS_ANDROID && {
-    getNotificationSettings: () => (phone.service.isChannelBlocked = true),
-    isChannelBlocked: () => (phone.service.isChannelBlocked = true),
-  }),
 };
 
 /** A whole workout on a locked phone, which calls `at` just before each moment of interest. */
@@ -51,10 +47,7 @@ async function runWorkout(at, usesCard = false) {
   }
 
   async function press(button, inTheApp) {
-    const isOnCard =
-      usesCard &&
-      !phone.service.isChannelBlocked &&
-      phone.service.card?.android.actions?.[0]?.title === button;
+    const isOnCard = usesCard && phone.service.card?.android.actions?.[0]?.title === button;
     if (!isOnCard) phone.unlock();
     at(button);
     if (isOnCard) phone.service.press(button);
@@ -181,7 +174,7 @@ describe.each([...new Set([...EVERY_WORKOUT, ...Object.keys(PROVOKED)])])("%s", 
           inThePause: perceivedInPause(pausedAt),
           saved: Object.keys(phone.storage.read("completions")),
           leftovers: phone.leftovers,
-          crashes: phone.service.crashes,
+          crashes: phone.system.crashes,
         }).toEqual({
           ...{ moments, faultCount: moments.length, missed: [], offTheBeat: [], inThePause: [] },
           ...{ saved: [WORKOUT], leftovers: [], crashes: [] },

@@ -96,7 +96,7 @@ test("words that never end keep it low for no more than the quiet track's 10 s",
 });
 
 test("Expo Go, which has no patches, mixes with the music", async () => {
-  phone.service.isExpoGo = true;
+  phone.system.isExpoGo = true;
   await launchAndStart("w01d1");
   await phone.pass(FIRST_RUN + 10 * SECOND);
   expect(tonesHeard()).toEqual(["300 run app"]);

@@ -152,7 +152,7 @@ test("nothing plays outside a workout, and players are made once", async () => {
 });
 
 test("the app is kept alive until the last word, and no longer", async () => {
-  const isHeld = () => (IS_ANDROID ? phone.service.isLockHeld : phone.audio.playing.length > 0);
+  const isHeld = () => (IS_ANDROID ? phone.background.isHeld : phone.audio.playing.length > 0);
   await runLockedUntil(30 * MINUTE);
   while (isHeld()) await phone.pass(10);
   expect(phone.noticed("words").at(-1)).toBe("Well done");

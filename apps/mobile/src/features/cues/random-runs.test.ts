@@ -163,7 +163,7 @@ function check({ stretches, moves, kills }) {
     );
 
   expect({ missed, late, strays }).toEqual({ missed: [], late: [], strays: [] });
-  expect([phone.leftovers, phone.service.crashes]).toEqual([[], []]);
+  expect([phone.leftovers, phone.system.crashes]).toEqual([[], []]);
 }
 
 const inTurn = (...pairs) => pairs.map(([action, ms]) => ({ action, wait: { ms } }));

@@ -210,7 +210,7 @@ test("so are words that begin after End, however soon", async () => {
 
 test("a cue that a call cuts off is not finished after it, in the next interval", async () => {
   // With no service and no quiet track, Android falls asleep in the cue as an iPhone does.
-  phone.service.isExpoGo = IS_ANDROID;
+  phone.system.isExpoGo = IS_ANDROID;
   await launchAndStart("w01d1");
   await phone.pass(5 * MINUTE + 600);
   phone.lock();

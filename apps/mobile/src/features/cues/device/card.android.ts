@@ -1,7 +1,6 @@
 import notifee, {
   AndroidImportance,
   AndroidVisibility,
-  AuthorizationStatus,
   type Event,
   EventType,
 } from "react-native-notify-kit";
@@ -13,6 +12,8 @@ import type { KeepAliveListener, LockScreenCard } from "../domain/ports";
 /** Of the card, and of its channel. */
 const ID = "live-workout";
 const BUTTON_TITLES = { pause: "Pause", resume: "Resume" };
+/** The library's JS has no name for this event (NotificationEvent.java:42). */
+const STOPPED_BY_SYSTEM: number = 9;
 
 export const createCardChannel = (): Promise<string> =>
   notifee.createChannel({
@@ -25,15 +26,19 @@ export const createCardChannel = (): Promise<string> =>
     badge: false,
   });
 
-/** Starts the service, or changes its card. The system draws the countdown. */
-export const displayCard = (card: LockScreenCard): Promise<string> =>
+/** The system draws the countdown. */
+export const displayCard = (
+  card: LockScreenCard,
+  { startsService }: { startsService: boolean },
+): Promise<string> =>
   notifee.displayNotification({
     id: ID,
     title: card.title,
     body: card.body,
     android: {
       channelId: ID,
-      asForegroundService: true,
+      // On an update this crashes the app if Android has demoted the service (notifee#1242).
+      asForegroundService: startsService,
       ongoing: true,
       onlyAlertOnce: true,
       // By default a button also takes the card away.
@@ -57,21 +62,22 @@ export const displayCard = (card: LockScreenCard): Promise<string> =>
     },
   });
 
-/** `hidden` says nothing of the service, which runs without its card if that is not allowed. */
-export type Sighting = "shown" | "hidden" | "missing";
+export const removeCard = (): Promise<void> => notifee.cancelDisplayedNotification(ID);
 
-export async function findCard(): Promise<Sighting> {
-  if ((await notifee.getDisplayedNotifications()).some(({ id }) => id === ID)) return "shown";
-  const { authorizationStatus } = await notifee.getNotificationSettings();
-  const isRefused = authorizationStatus !== AuthorizationStatus.AUTHORIZED;
-  return isRefused || (await notifee.isChannelBlocked(ID)) ? "hidden" : "missing";
+interface CardListener {
+  onPress: KeepAliveListener["onCardPress"];
+  /** The library brings it back with its first text (ForegroundService.java:92). */
+  onSwipedAway(): void;
+  onStoppedBySystem(): void;
 }
 
-export function listenToCard(onPress: KeepAliveListener["onCardPress"]): void {
+export function listenToCard({ onPress, onSwipedAway, onStoppedBySystem }: CardListener): void {
   async function onEvent({ type, detail }: Event): Promise<void> {
     const id = detail.pressAction?.id;
     if (type === EventType.PRESS) onPress("card");
-    else if (type === EventType.ACTION_PRESS && (id === "pause" || id === "resume")) onPress(id);
+    if (type === EventType.ACTION_PRESS && (id === "pause" || id === "resume")) onPress(id);
+    if (type === EventType.DISMISSED) onSwipedAway();
+    if (type === STOPPED_BY_SYSTEM) onStoppedBySystem();
   }
   notifee.onBackgroundEvent(onEvent);
   notifee.onForegroundEvent(onEvent);

@@ -1,34 +1,25 @@
 import isEqual from "fast-deep-equal";
 import notifee from "react-native-notify-kit";
 
-import { createAlarm } from "@/src/lib/alarm";
 import type { Edge } from "@/src/lib/edge";
 import { isInForeground, watchForeground } from "@/src/lib/foreground";
 import { createRetry } from "@/src/lib/retry";
 
 import type { KeepAliveListener, LockScreenCard } from "../domain/ports";
-import {
-  createCardChannel,
-  displayCard,
-  findCard,
-  listenToCard,
-  type Sighting,
-} from "./card.android";
+import { createCardChannel, displayCard, listenToCard, removeCard } from "./card.android";
 
 /** A stop that is still under way would end the next service too (notifee#1217). */
 const STOPPING_MS = 1000;
-/** A card that is swiped away comes back with its first text (ForegroundService.java:92). */
-const REDRAW_EVERY_MS = 60_000;
 
 type Phase =
   | "stopped"
   /** Asked for. Only the start of its task proves that it runs. */
   | "starting"
   | "running"
-  /** It was running, but in the background Android may stop it and tell no one. */
-  | "unconfirmed"
-  /** Until a stop has cleared its id, a card would crash the app (ForegroundService.java:265). */
-  | "defunct";
+  /** It is to be stopped, whether or not another is wanted. */
+  | "stopping"
+  /** The app or Android has stopped it, and its task and its card may still be there. */
+  | "ended";
 
 /** Answers whether it got the service any further. */
 type Step = () => Promise<boolean>;
@@ -42,81 +33,76 @@ export interface Service {
 /** Android's foreground service, which is also the card on the lock screen. */
 export function createService({ clock, attempt }: Edge, listener: KeepAliveListener): Service {
   const retry = createRetry(clock, reconcile);
-  const setRedraw = createAlarm(clock, () => {
-    shown = null;
-    setRedraw(REDRAW_EVERY_MS);
-    reconcile();
-  });
   /** Ending any of them ends whichever service is running, so only a stop may. */
   const taskEnders: (() => void)[] = [];
   let phase: Phase = "stopped";
   let wanted: LockScreenCard | null = null;
   let shown: LockScreenCard | null = null;
-  let lastSighting: Sighting = "shown";
-  let reconciledAt = 0;
+  let wasStoppedBySystem = false;
   let channelId: string | undefined;
   let queue = Promise.resolve();
 
   /** A service whose channel is missing crashes the app. */
   const ensureChannel = async (): Promise<string> => (channelId ??= await createCardChannel());
+  const endTasks = (): void => taskEnders.splice(0).forEach((end) => end());
 
   async function display(card: LockScreenCard): Promise<boolean> {
     if (phase === "stopped") phase = "starting";
-    const call = (): Promise<string> => ensureChannel().then(() => displayCard(card));
-    const { worked } = await attempt("show the workout's card", call);
+    const startsService = phase === "starting";
+    const what = startsService ? "start the service" : "update the workout's card";
+    const { worked } = await attempt(what, async () => {
+      await ensureChannel();
+      await displayCard(card, { startsService });
+      // One that lands after the stop has no service to take it away.
+      if (!wanted) await removeCard();
+    });
     shown = worked ? card : null;
     return worked && phase === "running";
   }
 
-  async function confirm(): Promise<boolean> {
-    const found = await attempt("look for the workout's card", findCard);
-    if (!found.worked) return false;
-    const hasVanished = found.value === "missing" && lastSighting === "shown";
-    // With no card to go by, the only sign is that the app has slept through its redraws.
-    const hasSlept = !!wanted?.endsAt && clock.now() - reconciledAt > 2 * REDRAW_EVERY_MS;
-    const wasStopped = hasVanished || (found.value !== "shown" && hasSlept);
-    lastSighting = found.value;
-    phase = wasStopped || found.value === "missing" ? "defunct" : "running";
-    if (wasStopped) listener.onStoppedBySystem();
-    return true;
-  }
-
   async function stop(): Promise<boolean> {
-    phase = "defunct";
-    taskEnders.splice(0).forEach((end) => end());
+    phase = "stopping";
+    endTasks();
     const { worked } = await attempt("stop the service", () => notifee.stopForegroundService());
-    await clock.wait(STOPPING_MS);
-    // A task that began meanwhile belongs to the service that was stopped.
-    phase = worked && taskEnders.length === 0 ? "stopped" : "defunct";
+    if (worked) phase = "ended";
     return worked;
   }
 
+  async function clearAway(): Promise<boolean> {
+    endTasks();
+    const { worked } = await attempt("remove the workout's card", removeCard);
+    await clock.wait(STOPPING_MS);
+    // A task that began meanwhile belongs to the service that was stopped.
+    if (taskEnders.length > 0) phase = "stopping";
+    else if (worked || wanted) phase = "stopped";
+    return phase !== "ended";
+  }
+
+  /** Android allows a start only in front, and to stop no service the library starts one. */
   function nextStep(card: LockScreenCard | null): Step | null {
-    if (!card) return phase === "stopped" ? null : stop;
-    switch (phase) {
-      case "stopped":
-      case "starting":
-        // Android allows a start only from the foreground.
-        return card.endsAt && isInForeground() ? () => display(card) : null;
-      case "running":
-        return lastSighting === "hidden" || isEqual(card, shown) ? null : () => display(card);
-      case "unconfirmed":
-        return confirm;
-      case "defunct":
-        return isInForeground() ? stop : null;
+    if (phase === "ended") return clearAway;
+    if (phase === "running") {
+      if (!card) return stop;
+      return isEqual(card, shown) ? null : () => display(card);
     }
+    if (!isInForeground()) return null;
+    if (phase === "stopping" || (phase === "starting" && !card)) return stop;
+    return card?.endsAt ? () => display(card) : null;
   }
 
   /** Takes one step at a time, until the service is as it is wanted or a step fails. */
-  function reconcile({ mayHaveStopped = !isInForeground() } = {}): void {
+  function reconcile(): void {
     queue = queue.then(async () => {
-      if (phase === "running" && mayHaveStopped) phase = "unconfirmed";
       let step = nextStep(wanted);
       while (step && (await step())) step = nextStep(wanted);
       if (step) retry.later();
       else retry.reset();
-      reconciledAt = clock.now();
     });
+  }
+
+  function redraw(): void {
+    shown = null;
+    reconcile();
   }
 
   notifee.registerForegroundService(
@@ -124,13 +110,27 @@ export function createService({ clock, attempt }: Edge, listener: KeepAliveListe
       new Promise((end) => {
         taskEnders.push(end);
         phase = "running";
-        lastSighting = "shown";
         listener.onBeat(true);
         reconcile();
       }),
   );
-  listenToCard(listener.onCardPress);
-  watchForeground(() => reconcile({ mayHaveStopped: true }));
+  listenToCard({
+    onPress: listener.onCardPress,
+    onSwipedAway: redraw,
+    onStoppedBySystem() {
+      phase = "ended";
+      wasStoppedBySystem = true;
+      listener.onStoppedBySystem();
+      reconcile();
+    },
+  });
+  watchForeground((isForeground) => {
+    if (!isForeground) return;
+    // Android demotes a restricted app's service unheard, and lifting the restriction does not undo it.
+    if (wasStoppedBySystem && phase === "running") phase = "stopping";
+    // Notifications may have been allowed meanwhile.
+    redraw();
+  });
   // Ahead of time, since after Start the runner may lock the phone within a second.
   void attempt("make the card's channel", ensureChannel);
 
@@ -138,9 +138,9 @@ export function createService({ clock, attempt }: Edge, listener: KeepAliveListe
     show(card) {
       if (isEqual(card, wanted)) return;
       wanted = card;
-      setRedraw(card ? REDRAW_EVERY_MS : Infinity);
+      if (!card) wasStoppedBySystem = false;
       reconcile();
     },
-    isRunning: () => phase === "running" || phase === "unconfirmed",
+    isRunning: () => phase === "running",
   };
 }
