@@ -3,7 +3,15 @@ import { screen } from "@testing-library/react-native";
 import * as controls from "@/src/features/timer/components/controls";
 import { MINUTE, SECOND, tonesHeard } from "@/test/launch";
 import { phone } from "@/test/phone/phone";
-import { onPhone, openApp, openSettings, startNextWorkout, tap, wait } from "@/test/runner";
+import {
+  onPhone,
+  openApp,
+  openSettings,
+  pocketFor,
+  startNextWorkout,
+  tap,
+  wait,
+} from "@/test/runner";
 
 const NO_TONE = "The last tone couldn't play.";
 const NO_VOICE = /^The voice is missing/;
@@ -37,18 +45,60 @@ test("if no player can be made, the app keeps time, and the Timer says so while 
   expect(screen.queryByText(NO_TONE)).toBeNull();
 });
 
-test.each([
-  ["it is switched off", () => switchOff("Voice prompts")],
-  ["it has spoken", () => onPhone(() => (phone.speech.isDead = false)).then(() => tap("Pause"))],
-])("with no speech engine, the Timer says that the voice is missing, until %s", async (_, mend) => {
-  phone.speech.isDead = true;
-  await openApp();
-  await startNextWorkout();
-  await wait(4 * SECOND);
-  expect(screen.getByText(NO_VOICE)).toBeOnTheScreen();
-  await mend();
-  await wait(SECOND);
-  expect(screen.queryByText(NO_VOICE)).toBeNull();
+describe("the notice that the voice is missing", () => {
+  const notice = () => screen.queryByText(NO_VOICE);
+
+  /** Whether it showed at any time from now until then. */
+  async function showsWithin(ms) {
+    for (let passed = 0; passed < ms && !notice(); passed += 500) await wait(500);
+    return notice() !== null;
+  }
+
+  async function startWithNoVoice() {
+    phone.speech.isDead = true;
+    await openApp();
+    await startNextWorkout();
+    await wait(MINUTE);
+    expect(notice()).toBeOnTheScreen();
+  }
+
+  test("stands while there is no speech engine, until the voice is switched off", async () => {
+    await startWithNoVoice();
+    await switchOff("Voice prompts");
+    expect(notice()).toBeNull();
+  });
+
+  test.each([
+    ["by itself", () => wait(20 * SECOND)],
+    [
+      "sooner on a return from the phone's settings",
+      () => pocketFor(20 * SECOND).then(() => wait(4 * SECOND)),
+    ],
+  ])("goes without a word once the engine works, %s", async (_, letTimePass) => {
+    await startWithNoVoice();
+    phone.speech.isDead = false;
+    await letTimePass();
+    expect([notice(), phone.noticed("words")]).toEqual([null, []]);
+  });
+
+  test("does not come for a voice that needs 8 s to wake", async () => {
+    await openApp();
+    phone.speech.wakesAt = 8 * SECOND;
+    await startNextWorkout();
+    expect(await showsWithin(15 * SECOND)).toBe(false);
+    expect(phone.noticed("words")[0]).toBe("Start walking");
+  });
+
+  test("does not come in a call, or after it", async () => {
+    await openApp();
+    phone.beginCall();
+    await startNextWorkout();
+    expect(await showsWithin(15 * SECOND)).toBe(false);
+    await tap("Pause");
+    expect(await showsWithin(15 * SECOND)).toBe(false);
+    await onPhone(() => phone.endCall());
+    expect(await showsWithin(15 * SECOND)).toBe(false);
+  });
 });
 
 test("a quiet notification that fails leaves no banner", async () => {
@@ -63,15 +113,17 @@ test("a quiet notification that fails leaves no banner", async () => {
   expect(screen.queryByText(/^Background cues are off/)).toBeNull();
 });
 
-test("the banner for a tone goes once one has played", async () => {
+test("the banner for a tone goes without a sound once one can play", async () => {
   phone.bridge.fail("play", "throws");
   await openApp();
   await startNextWorkout();
   expect(screen.getByText(NO_TONE)).toBeOnTheScreen();
+  await wait(MINUTE);
+  expect(screen.getByText(NO_TONE)).toBeOnTheScreen();
+  await tap("Pause");
   phone.bridge.recover();
-  await tap("Skip interval");
-  await wait(100);
-  expect(screen.queryByText(NO_TONE)).toBeNull();
+  await wait(9 * SECOND);
+  expect([screen.queryByText(NO_TONE), phone.noticed("tone")]).toEqual([null, []]);
 });
 
 test.each(["setAudioModeAsync", "loadFonts"])(

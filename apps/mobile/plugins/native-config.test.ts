@@ -80,8 +80,8 @@ test("iOS has background audio, time-sensitive cues and backups, and no push or 
 
 test.each([
   ["android", ["react-native-background-timer", "react-native-notify-kit"]],
-  ["ios", []],
-])("the service's libraries that are linked on %s are %j", (platform, expected) => {
+  ["ios", ["react-native-background-timer"]],
+])("the keep-alive libraries that are linked on %s are %j", (platform, expected) => {
   const args = ["react-native-config", "--platform", platform];
   const linked = Object.keys(runJson("expo/bin/autolinking", args).dependencies);
   expect(linked).toContain("react-native-screens");

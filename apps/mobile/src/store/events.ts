@@ -21,6 +21,8 @@ export interface Move {
   readonly session: ActiveSession | null;
 }
 
+export const isByRunner = ({ kind }: Move): boolean => kind !== "timeUp" && kind !== "clock";
+
 export type ScreenRequest = { name: "Timer" } | { name: "Programme"; week: number };
 
 /** What has happened. What is so is in the state. */

@@ -52,6 +52,12 @@ export interface TrainerState extends Saved, CueHealth {
 export const liveWorkoutId = ({ session }: Saved): string | null =>
   isLive(session) ? session.workoutId : null;
 
+export const areTonesMissing = ({ toneFailed, settings }: TrainerState): boolean =>
+  toneFailed && settings.soundOn;
+
+export const isVoiceMissing = ({ voiceFailed, settings }: TrainerState): boolean =>
+  voiceFailed && settings.voiceOn;
+
 export const FIRST_LAUNCH: Saved = {
   completions: {},
   progress: { currentWeek: 1, currentDay: 1 },

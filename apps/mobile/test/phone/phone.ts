@@ -3,6 +3,7 @@ import { AudioSystem } from "./audio-system";
 import { BackgroundTimer } from "./background-timer";
 import { Bridge } from "./bridge";
 import { INSTALLED } from "./installed-sources";
+import { Music } from "./music";
 import { NotificationCentre } from "./notification-centre";
 import { PermissionSystem } from "./permission-system";
 import { SpeechEngine } from "./speech-engine";
@@ -22,9 +23,11 @@ class Phone {
     this.notifications,
   );
   readonly background = new BackgroundTimer(this.system, this.bridge, this.service);
+  readonly music = new Music(this.system);
   readonly audio = new AudioSystem(
     this.system,
     this.bridge,
+    this.music,
     () => this.service.state === "foreground",
   );
   readonly speech = new SpeechEngine(this.system, this.bridge, this.audio);
@@ -80,9 +83,10 @@ class Phone {
   beginCall(): void {
     this.system.isInCall = true;
     this.audio.interrupt();
-    if (!IS_ANDROID) this.speech.cutOff();
+    if (!IS_ANDROID) this.speech.interrupt();
   }
 
+  /** Without `shouldResume`, iOS neither wakes the app nor tells it. */
   endCall({ shouldResume = true } = {}): void {
     this.system.isInCall = false;
     this.audio.endInterruption(shouldResume);
@@ -133,6 +137,7 @@ class Phone {
       task: service.openTasks > 0,
       [IS_ANDROID ? "wake lock" : "background task"]: this.background.isHeld,
       focus: audio.focus !== "none",
+      dip: !this.music.isUp,
     };
     return [
       ...notifications.pending.keys(),

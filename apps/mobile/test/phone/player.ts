@@ -3,7 +3,7 @@ import type { AudioPlayerOptions, AudioStatus } from "expo-audio";
 import type { Bridge } from "./bridge";
 import { IS_ANDROID, type System, type Timer } from "./system";
 
-const TONE_MS = 480;
+export const TONE_MS = 480;
 const QUIET_TRACK_MS = 10_000;
 /** From play() to the sound, once it has loaded. */
 export const PLAYER_START_MS = 20;
@@ -97,7 +97,8 @@ export class Player {
     const end = (): void => this.stop({ didJustFinish: true });
     this.timers[1] = this.system.nativeTimeout(end, this.leftMs);
     if (this.isQuiet || this.volume === 0 || !this.room.isAudible()) return;
-    this.system.perceive("tone", this.positionMs > 0 ? `${this.source} tail` : this.source, "app");
+    const flaws = [this.positionMs > 0 && "tail", this.volume < 1 && "faint"].filter(Boolean);
+    this.system.perceive("tone", [this.source, ...flaws].join(" "), "app");
   }
 
   /** Starts the sound, as play() does and as either system does by itself after a call. */

@@ -2,11 +2,13 @@ import type { SpeechOptions } from "expo-speech";
 
 import type { AudioSystem } from "./audio-system";
 import type { Bridge } from "./bridge";
+import { INSTALLED } from "./installed-sources";
 import { IS_ANDROID, type System, type Timer } from "./system";
 
 /** A slow voice: about 130 words a minute. */
 export const speakingMs = (words: string): number => 200 + words.length * 75;
 export const SPEECH_START_MS = 40;
+const NEW_ENGINE_MS = 900;
 
 interface Utterance {
   readonly words: string;
@@ -22,20 +24,27 @@ export class SpeechEngine {
   isShutDown = false;
   /** The next utterance sticks at this point, and all later ones wait behind it until a stop. */
   stallsAt: "start" | "end" | null = null;
-  /** Until then words wait for the engine, where no stop reaches them. */
+  /** Android's engine, once it has failed to start or an update has unbound it. */
+  breakdown: "failed" | "unbound" | null = null;
+  /** Each utterance begins and then reports an error, as a voice that needs the network does. */
+  failsAfterStart = false;
+  /** Until then words wait for the engine. */
   wakesAt = 0;
   /** The utterances that were begun and not finished. */
   readonly cutShort: string[] = [];
   lastEndedAt = -Infinity;
 
   private queue: Utterance[] = [];
+  private waitingForEngine: Utterance[] = [];
   private timer: Timer | undefined;
 
   constructor(
     private readonly system: System,
     private readonly bridge: Bridge,
     private readonly audio: AudioSystem,
-  ) {}
+  ) {
+    audio.onSessionEnd = () => this.interrupt();
+  }
 
   private tell(
     { process, options }: Utterance,
@@ -54,8 +63,16 @@ export class SpeechEngine {
   private begin(utterance: Utterance): void {
     if (this.isDead || (!IS_ANDROID && this.system.isInCall) || this.stalls("start")) return;
     utterance.hasBegun = true;
-    if (this.audio.isAudible()) this.system.perceive("words", utterance.words, "app");
+    // iOS's synthesiser activates the app's session.
+    if (!IS_ANDROID) this.audio.admitSpeech();
     this.tell(utterance, "onStart");
+    if (this.failsAfterStart) {
+      this.queue.shift();
+      this.system.soon(() => this.tell(utterance, "onError"), SPEECH_START_MS);
+      return this.sayNext();
+    }
+    const isHeard = this.audio.isAudible() && utterance.options.volume !== 0;
+    if (isHeard) this.system.perceive("words", utterance.words, "app");
     if (this.stalls("end")) return;
     this.timer = this.system.nativeTimeout(() => {
       this.queue.shift();
@@ -86,10 +103,30 @@ export class SpeechEngine {
   private speak(words: string, options: SpeechOptions): void {
     if (options.language !== (IS_ANDROID ? "en" : "en-US")) throw new Error("Unknown language");
     const utterance = { words, options, process: this.system.process, hasBegun: false };
+    if (this.breakdown && INSTALLED.makesSpeechEngineOnce) {
+      if (this.breakdown === "failed") this.tell(utterance, "onError");
+      return;
+    }
+    if (this.breakdown && !this.isDead) this.wakesAt = this.system.now() + NEW_ENGINE_MS;
+    this.breakdown = null;
     const asleepMs = this.wakesAt - this.system.now();
-    if (asleepMs > 0) this.system.soon(() => this.speak(words, options), asleepMs);
-    else if (IS_ANDROID && this.isDead) this.tell(utterance, "onError");
-    else if (!this.isShutDown && this.queue.push(utterance) === 1) this.sayNext();
+    if (asleepMs <= 0) return this.take(utterance);
+    this.waitingForEngine.push(utterance);
+    const wake = (): void => this.waitingForEngine.splice(0).forEach((one) => this.take(one));
+    this.system.soon(wake, asleepMs);
+  }
+
+  private take(utterance: Utterance): void {
+    if (IS_ANDROID && this.isDead) {
+      this.breakdown = "failed";
+      this.tell(utterance, "onError");
+    } else if (!this.isShutDown && this.queue.push(utterance) === 1) this.sayNext();
+  }
+
+  private stop(): void {
+    const reachesWaiting = !IS_ANDROID || INSTALLED.stopReachesWaitingWords;
+    const stopped = [...this.cutOff(), ...(reachesWaiting ? this.waitingForEngine.splice(0) : [])];
+    stopped.forEach((utterance) => this.tell(utterance, "onStopped"));
   }
 
   /** What stands in for the functions of expo-speech. */
@@ -97,10 +134,7 @@ export class SpeechEngine {
     speak: (words: string, options: SpeechOptions) =>
       this.bridge.command("speak", () => this.speak(words, options)),
     // Native calls keep their order, so a stop never overtakes the words that follow it.
-    stop: async () =>
-      this.bridge.command("stopSpeaking", () =>
-        this.cutOff().forEach((utterance) => this.tell(utterance, "onStopped")),
-      ),
+    stop: async () => this.bridge.command("stopSpeaking", () => this.stop()),
     getAvailableVoicesAsync: () => this.bridge.call("getAvailableVoicesAsync", () => []),
   };
 }

@@ -186,3 +186,34 @@ test("a notification that stands in for a refused tone is not muted by the one b
   await phone.pass(5 * SECOND);
   expect(tonesHeard()).toEqual(["300 run app", "360 walk notification"]);
 });
+
+describe("the next cue has a voice after an engine that", () => {
+  test("failed to start", async () => {
+    phone.speech.isDead = true;
+    await runLockedUntil(MINUTE);
+    phone.speech.isDead = false;
+    await phone.passUntil(5 * MINUTE + SECOND);
+    expect(phone.noticed("words")).toEqual(["Get ready to run", "Start running"]);
+  });
+
+  test("an update has unbound", async () => {
+    await runLockedUntil(6 * MINUTE - SECOND);
+    phone.speech.breakdown = "unbound";
+    await phone.pass(10 * SECOND);
+    expect(phone.noticed("words", 6 * MINUTE)).toEqual(["Start walking", "90 seconds"]);
+  });
+});
+
+test.each(["playing", "paused"])(
+  "the earbud's buttons always go to music that is %s",
+  async (music) => {
+    phone.music.isPaused = music === "paused";
+    await runLockedUntil(5 * MINUTE - 2 * SECOND);
+    const receivers = new Set();
+    while (phone.now() < 5 * MINUTE + 15 * SECOND) {
+      await phone.pass(200);
+      receivers.add(phone.audio.earbudButtonsGoTo);
+    }
+    expect([...receivers]).toEqual(["music"]);
+  },
+);

@@ -19,7 +19,7 @@ const EVERY_WORKOUT = [
         ...["setNotificationChannel", "getAvailableVoicesAsync", "replace", "createChannel"],
         ...["displayNotification", "removeCard", "stopForegroundService"],
       ]
-    : []),
+    : ["setIsAudioActiveAsync", "beginBackgroundTask", "endBackgroundTask"]),
 ];
 
 /** A synchronous call can only throw, and `speak`, which answers through events, cannot. */

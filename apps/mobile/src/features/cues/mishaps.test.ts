@@ -157,53 +157,6 @@ test("a beat expires, so an app that wakes just before a boundary leaves it its 
   expect(phone.bridge.count(/^cancel/)).toBe(1);
 });
 
-describe("a call", () => {
-  test("that begins after the app has stepped aside costs no cue", async () => {
-    await runLockedUntil(5 * MINUTE - SECOND);
-    phone.beginCall();
-    await phone.passUntil(5 * MINUTE + 20 * SECOND);
-    phone.endCall();
-    await phone.passUntil(7 * MINUTE);
-    expect(tonesHeard()).toEqual([
-      `300 run ${IS_ANDROID ? "app" : "notification"}`,
-      "360 walk app",
-    ]);
-  });
-
-  test("with the app in front costs no cue", async () => {
-    await launchAndStart("w01d1");
-    await phone.pass(4 * MINUTE);
-    phone.beginCall();
-    await phone.passUntil(5 * MINUTE + 10 * SECOND);
-    expect(tonesHeard()).toEqual([`300 run ${IS_ANDROID ? "app" : "notification"}`]);
-  });
-
-  test("leaves a boundary that has sounded unrepeated on coming back", async () => {
-    await runLockedUntil(4 * MINUTE);
-    phone.beginCall();
-    await phone.passUntil(5 * MINUTE + SECOND);
-    phone.endCall({ shouldResume: false });
-    phone.unlock();
-    await phone.pass(10 * SECOND);
-    expect(tonesHeard()).toHaveLength(1);
-  });
-
-  test.each([true, false])(
-    "that cuts a tone leaves no tail to play (paused: %s)",
-    async (pauses) => {
-      const { actions } = await runLockedUntil(5 * MINUTE + 300);
-      phone.beginCall();
-      phone.unlock();
-      if (pauses) actions.pause();
-      await phone.pass(30 * SECOND);
-      phone.endCall();
-      await phone.pass(SECOND);
-      expect(tonesHeard()).toEqual(["300 run app"]);
-      expect(phone.audio.playing).toEqual(pauses || IS_ANDROID ? [] : ["heartbeat"]);
-    },
-  );
-});
-
 describe("a clock set", () => {
   test.each([
     [1, ["180 run notification", "240 walk notification"]],
@@ -258,5 +211,5 @@ test("no sound is made before the audio mode is set, so the music is not stopped
   phone.bridge.latencyMs = () => 800;
   await launch();
   await phone.pass(5 * SECOND);
-  expect(phone.audio.wasMusicStopped).toBe(false);
+  expect(phone.music.wasStopped).toBe(false);
 });

@@ -194,6 +194,20 @@ describe("when the notifications fail", () => {
     expect(phone.leftovers).toEqual(HELD_IN_A_PAUSE);
   });
 
+  test("by a schedule that lands between its cancel and its dismissal, it is cancelled again", async () => {
+    await runLockedUntil(MINUTE);
+    phone.kill();
+    await phone.passUntil(5 * MINUTE - 3 * SECOND);
+    phone.bridge.latencyMs = (name) => ({ cancel: 2100, schedule: 3300, dismiss: 500 })[name] ?? 0;
+    const { actions } = await launch();
+    await phone.pass(SECOND);
+    actions.pause();
+    phone.system.hold("the screen", true);
+    phone.lock();
+    await phone.pass(MINUTE);
+    expect(phone.leftovers).toEqual(HELD_IN_A_PAUSE);
+  });
+
   test("by cancelling slowly, one that fires meanwhile is still dismissed", async () => {
     const { actions } = await launchAndStart("w01d1");
     await phone.pass(5 * MINUTE - 2100);

@@ -4,6 +4,7 @@ import { cueTimeline, intervalCue } from "@couch-10k/timer";
 import { endsOf } from "@/test/fixtures/interval-ends";
 import { launch, launchAndStart, MINUTE, runLockedUntil, SECOND, tonesHeard } from "@/test/launch";
 import { HELD_IN_A_PAUSE, phone } from "@/test/phone/phone";
+import { TONE_MS } from "@/test/phone/player";
 import { speakingMs } from "@/test/phone/speech-engine";
 import { IS_ANDROID } from "@/test/phone/system";
 
@@ -19,50 +20,63 @@ function expectOnTime(events, dueTimes, allowedMs = 50) {
   expect(Math.max(...lateness)).toBeLessThanOrEqual(allowedMs);
 }
 
-test.each(PLAN)("$id, locked and on silent, gives every cue once and on time", async (workout) => {
-  phone.system.isSilenced = true;
-  const trainer = await launchAndStart(workout.id);
-  await phone.pass(2 * SECOND);
-  phone.lock();
-  const ends = endsOf(workout);
-  const times = ends.map(({ at }) => at);
-  const total = times.at(-1);
-  await phone.pass(total + 10 * SECOND);
+test.each(PLAN)(
+  "$id, locked, on silent and over music, gives every cue once and on time",
+  async (workout) => {
+    phone.system.isSilenced = true;
+    const trainer = await launchAndStart(workout.id);
+    await phone.pass(2 * SECOND);
+    phone.lock();
+    const ends = endsOf(workout);
+    const times = ends.map(({ at }) => at);
+    const total = times.at(-1);
+    await phone.pass(total + 10 * SECOND);
 
-  expect(phone.noticed("tone")).toEqual(["walk", ...ends.map(({ tone }) => tone)]);
-  expectOnTime(phone.log("tone"), [0, ...times]);
-  expect(phone.noticed("notification")).toEqual(ends.map(({ text }) => text));
-  expectOnTime(phone.log("notification"), times);
-  expect(orders().map(({ what }) => what)).toEqual(ends.map(({ words }) => words));
-  // The words follow their half-second tone.
-  expectOnTime(
-    orders(),
-    times.map((at) => at + 500),
-  );
+    expect(phone.noticed("tone")).toEqual(["walk", ...ends.map(({ tone }) => tone)]);
+    expectOnTime(phone.log("tone"), [0, ...times]);
+    expect(phone.noticed("notification")).toEqual(ends.map(({ text }) => text));
+    expectOnTime(phone.log("notification"), times);
+    expect(orders().map(({ what }) => what)).toEqual(ends.map(({ words }) => words));
+    // The words follow their half-second tone.
+    expectOnTime(
+      orders(),
+      times.map((at) => at + 500),
+    );
 
-  const spokenAt = phone.log("words").map(({ at }) => at);
-  const silences = spokenAt.slice(1).map((at, index) => at - spokenAt[index]);
-  expect(Math.max(...silences)).toBeLessThanOrEqual(5 * MINUTE);
-  expect(phone.noticed("words").filter((words) => /Halfway|^One minute/.test(words))).toEqual([
-    "Halfway through the workout",
-    `Halfway through the ${workout.isEvent ? "last 5 minutes" : "cool-down"}`,
-    "One minute left",
-  ]);
-  expect(phone.speech.cutShort).toEqual([]);
-  // The runner has a podcast on.
-  const spokenMs = phone.noticed("words").reduce((sum, words) => sum + speakingMs(words), 0);
-  expect(spokenMs).toBeLessThan(75 * SECOND);
-  const script = [intervalCue(workout, 0), ...cueTimeline(workout)].flatMap((cue) => cue.phrases);
-  expect(phone.noticed("words")).toEqual(script);
+    const spokenAt = phone.log("words").map(({ at }) => at);
+    const silences = spokenAt.slice(1).map((at, index) => at - spokenAt[index]);
+    expect(Math.max(...silences)).toBeLessThanOrEqual(5 * MINUTE);
+    expect(phone.noticed("words").filter((words) => /Halfway|^One minute/.test(words))).toEqual([
+      "Halfway through the workout",
+      `Halfway through the ${workout.isEvent ? "last 5 minutes" : "cool-down"}`,
+      "One minute left",
+    ]);
+    expect(phone.speech.cutShort).toEqual([]);
+    // The runner has a podcast on.
+    const spokenMs = phone.noticed("words").reduce((sum, words) => sum + speakingMs(words), 0);
+    expect(spokenMs).toBeLessThan(75 * SECOND);
+    const script = [intervalCue(workout, 0), ...cueTimeline(workout)].flatMap((cue) => cue.phrases);
+    expect(phone.noticed("words")).toEqual(script);
 
-  expect(phone.storage.read("completions")).toHaveProperty(workout.id);
-  expect([phone.audio.wasMusicStopped, phone.warnings]).toEqual([false, []]);
-  expect(phone.leftovers).toEqual([expect.stringContaining(`:${total}`)]);
-  phone.unlock();
-  trainer.actions.closeSummary();
-  await phone.pass(0);
-  expect(phone.leftovers).toEqual([]);
-});
+    expectOnTime(phone.log("vibration"), times);
+    // Start's own cue does not wait for the dip.
+    const drowned = [
+      ...phone.log("tone", SECOND).filter(({ at }) => !phone.music.wasLow(at, at + TONE_MS)),
+      ...phone
+        .log("words")
+        .filter(({ at, what }) => !phone.music.wasLow(at, at + speakingMs(what))),
+    ];
+    expect([drowned, phone.music.isUp]).toEqual([[], true]);
+
+    expect(phone.storage.read("completions")).toHaveProperty(workout.id);
+    expect([phone.music.wasStopped, phone.warnings]).toEqual([false, []]);
+    expect(phone.leftovers).toEqual([expect.stringContaining(`:${total}`)]);
+    phone.unlock();
+    trainer.actions.closeSummary();
+    await phone.pass(0);
+    expect(phone.leftovers).toEqual([]);
+  },
+);
 
 describe.each(["granted", "denied"])("with permission %s", (permission) => {
   describe.each([
@@ -86,7 +100,7 @@ describe.each(["granted", "denied"])("with permission %s", (permission) => {
       const isNotified = where === "locked" && permission === "granted";
       const vibrations = {
         "in the hand": isAudible ? 0 : 7,
-        locked: (IS_ANDROID ? 2 : 0) + (isNotified && !isAudible ? 2 : 0),
+        locked: (IS_ANDROID ? 2 : 0) + (isNotified && !(IS_ANDROID && isAudible) ? 2 : 0),
       };
       expect(phone.noticed("tone", since)).toEqual(soundOn ? ["run", "walk"] : []);
       expect(orders().map(({ what }) => what)).toEqual(
@@ -97,6 +111,25 @@ describe.each(["granted", "denied"])("with permission %s", (permission) => {
       expect(phone.audio.playing).toEqual(isAudible && !IS_ANDROID ? ["heartbeat"] : []);
     });
   });
+});
+
+test("a locked 10K wakes JS fewer than 6,000 times", async () => {
+  await launchAndStart("w12d3");
+  phone.lock();
+  await phone.pass(81 * MINUTE);
+  expect(tonesHeard()).toEqual(["300 run app", "4500 walk app", "4800 finish app"]);
+  expect(phone.system.wakeUps).toBeLessThan(6000);
+});
+
+test("with the volume at zero, a locked phone vibrates at each boundary", async () => {
+  phone.audio.isVolumeAtZero = true;
+  phone.system.isSilenced = true;
+  await runLockedUntil(31 * MINUTE);
+  expect([phone.noticed("tone"), phone.noticed("words")]).toEqual([[], []]);
+  expectOnTime(
+    phone.log("vibration"),
+    endsOf(PLAN[0]).map(({ at }) => at),
+  );
 });
 
 test("a change of settings applies to the live workout at once", async () => {

@@ -184,7 +184,7 @@ test("random actions, locks, kills and slow calls never miss, misplace or leave 
         phone.bridge.latencyMs = (name) =>
           latencies[callCount++ % latencies.length] / (name === "getItem" ? 5 : 1);
         check(await play(steps));
-        expect(phone.audio.wasMusicStopped).toBe(false);
+        expect(phone.music.wasStopped).toBe(false);
       },
     ),
     {

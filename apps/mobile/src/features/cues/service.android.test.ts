@@ -160,18 +160,21 @@ test("a stop that answers late leaves the next workout its service", async () =>
 });
 
 describe("without the service, the workout starts and the notifications cue", () => {
+  // The alarm at 6:00 wakes the app as one of its timers falls due, so it gives that tone too.
+  const BY_BOTH = ["300 run notification", "360 walk notification", "360 walk app"];
+
   test.each([
-    ["when it is refused", () => phone.bridge.fail("displayNotification", "throws")],
-    ["when it answers and does not start", () => (phone.service.failsSilently = true)],
-    ["in Expo Go", () => (phone.system.isExpoGo = true)],
-  ])("%s", async (_, breakService) => {
+    ["when it is refused", () => phone.bridge.fail("displayNotification", "throws"), BY_BOTH],
+    ["when it answers and does not start", () => (phone.service.failsSilently = true), BY_BOTH],
+    [
+      "in Expo Go",
+      () => (phone.system.isExpoGo = true),
+      ["300 run notification", "360 walk notification"],
+    ],
+  ])("%s", async (_, breakService, tones) => {
     breakService();
     const { state } = await runLockedUntil(7 * MINUTE);
-    // An alarm may also wake the app, which then gives the same tone at the same moment.
-    expect(tonesHeard().filter((tone) => tone.endsWith("notification"))).toEqual([
-      "300 run notification",
-      "360 walk notification",
-    ]);
+    expect(tonesHeard()).toEqual(tones);
     phone.unlock();
     await phone.pass(31 * SECOND);
     expect(tonesHeard().at(-1)).toBe("450 run app");

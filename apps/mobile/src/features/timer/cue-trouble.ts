@@ -1,13 +1,7 @@
-import type { TrainerState } from "@/src/store/state";
+import { areTonesMissing, isVoiceMissing, type TrainerState } from "@/src/store/state";
 
 export const areBackgroundCuesOff = ({ permission, schedulingFailed }: TrainerState): boolean =>
   schedulingFailed || (permission !== null && permission !== "granted");
-
-export const areTonesMissing = ({ toneFailed, settings }: TrainerState): boolean =>
-  toneFailed && settings.soundOn;
-
-export const isVoiceMissing = ({ voiceFailed, settings }: TrainerState): boolean =>
-  voiceFailed && settings.voiceOn;
 
 export const wasStoppedBySystem = (state: TrainerState): boolean => state.wasStoppedBySystem;
 

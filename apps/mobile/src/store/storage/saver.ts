@@ -3,6 +3,7 @@ import type { ActiveSession } from "@couch-10k/timer";
 import type { Edge } from "@/src/lib/edge";
 import { createRetry } from "@/src/lib/retry";
 
+import { isByRunner } from "../events";
 import type { Saved, SavedKey } from "../state";
 import type { TrainerStore } from "../trainer-store";
 import { SAVED_KEYS, type StoredTexts, textsOf } from "./stored-texts";
@@ -25,7 +26,8 @@ export function startSaving(store: TrainerStore, edge: Edge, { saved, damaged }:
   /** By workout. The first stands in storage for its checkmark, in place of any later session. */
   const unsavedFinishes = new Map<string, ActiveSession>();
   let queue = Promise.resolve();
-  let isToastOwed = false;
+  /** Once for the launch, and once for each thing that the runner does. */
+  let isToastOwed = true;
 
   function reportFailure(): void {
     if (isToastOwed) actions.showToast("Couldn't save progress");
@@ -78,13 +80,18 @@ export function startSaving(store: TrainerStore, edge: Edge, { saved, damaged }:
   function saveChange(): void {
     const { session } = state.getState();
     if (session?.state === "finished") unsavedFinishes.set(session.workoutId, session);
-    isToastOwed = true;
     save();
   }
 
   state.subscribe((next, previous) => {
-    if (SAVED_KEYS.some((key) => next[key] !== previous[key])) saveChange();
+    const changed = SAVED_KEYS.filter((key) => next[key] !== previous[key]);
+    // The session also changes by itself. Its moves tell when it was the runner.
+    if (changed.length > 0 && !changed.includes("session")) isToastOwed = true;
+    if (changed.length > 0) saveChange();
     else if (next.isForeground !== previous.isForeground) save();
+  });
+  events.on("move", (move) => {
+    if (isByRunner(move)) isToastOwed = true;
   });
   events.on("resetAll", () => {
     copies = Object.fromEntries(SAVED_KEYS.map((key) => [key, null]));

@@ -346,3 +346,17 @@ describe("a write that hangs", () => {
     expect(phone.storage.read("settings")).toEqual({ voiceOn: true, soundOn: true });
   });
 });
+
+test("a full disk toasts once in a workout that nobody touches, and again when the runner acts", async () => {
+  phone.storage.fillUp();
+  const { state, actions } = await launchAndStart("w01d1");
+  let toastCount = 0;
+  for (let second = 0; second < 31 * 60; second += 10) {
+    await phone.pass(10 * SECOND);
+    toastCount += state.getState().toasts.length;
+    actions.hideToast();
+  }
+  expect([toastCount, state.getState().saving]).toEqual([1, "failed"]);
+  await doInTurn(actions, "closeSummary");
+  expect(state.getState().toasts).toEqual([TOAST]);
+});

@@ -14,7 +14,7 @@ export interface Clip {
    * Throws if the system refuses. A player that has failed, run dry or not been rewound plays
    * only if it is loaded afresh.
    */
-  play(options: { afresh: boolean }): void;
+  play(options: { afresh: boolean; volume?: number }): void;
   isPlaying(): boolean;
   silence(): void;
   rewind(): Promise<void>;
@@ -37,9 +37,9 @@ export function createClip({ edge, maySound }: SharedAudio, options: ClipOptions
 
   void edge.attempt("load a sound", player);
   return {
-    play({ afresh }) {
+    play({ afresh, volume = 1 }) {
       if (!maySound()) throw new Error("The audio mode is not set yet.");
-      player().volume = 1;
+      player().volume = volume;
       if (afresh) player().replace(source);
       player().loop = loops;
       player().play();

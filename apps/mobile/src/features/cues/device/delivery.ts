@@ -18,8 +18,8 @@ export function deliveryOf(fireAtMs: number | null, sound: NotificationSound): D
   const { loudness, signal } = sound;
   return {
     content: {
-      // iOS vibrates only for a notification with a sound, hence the silent file.
-      sound: { tone: `${signal}.wav`, vibration: "silence.wav", quiet: false }[loudness],
+      // Only a notification can vibrate a locked iPhone or tap a watch, and only if it has a sound.
+      sound: loudness === "tone" ? `${signal}.wav` : "silence.wav",
       // Time-sensitive passes a Focus, but Siri reads it aloud on AirPods, over the app's own cue.
       interruptionLevel: loudness === "quiet" ? "active" : "timeSensitive",
     },

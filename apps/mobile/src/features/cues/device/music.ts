@@ -1,21 +1,5 @@
-import quietTrack from "@/assets/sounds/heartbeat.wav";
-
 import type { CueOutputs } from "../domain/ports";
-import { createClip } from "./clip";
 import type { SharedAudio } from "./shared-audio";
 
-/** Nothing listens to it, and each status would wake the app. */
-const STATUS_EVERY_MS = 60_000;
-
-/**
- * Speech takes no audio focus, so a quiet track holds it for the words. The track lasts 10 s and
- * does not loop: the music comes back even if the app never gets to stop it.
- */
-export function createMusic(audio: SharedAudio): Pick<CueOutputs, "dipMusic" | "raiseMusic"> {
-  if (!audio.dipsMusic) return { dipMusic: () => {}, raiseMusic: () => {} };
-  const clip = createClip(audio, { source: quietTrack, statusEveryMs: STATUS_EVERY_MS });
-  return {
-    dipMusic: () => void audio.edge.attempt("dip the music", () => clip.play({ afresh: true })),
-    raiseMusic: clip.silence,
-  };
-}
+/** A browser cannot lower another app's sound. */
+export const createMusic: (audio: SharedAudio) => CueOutputs["setMusic"] = () => () => {};

@@ -16,10 +16,10 @@ export function createOutputs(audio: SharedAudio): CueOutputs {
     finish: createTone(audio, finishTone),
   };
   return {
-    playTone: (signal) => tones[signal].play(),
+    playTone: (signal, volume) => tones[signal].play(volume),
     stopTone: () => Object.values(tones).forEach((tone) => tone.stop()),
     ...createVoice(audio.edge),
-    ...createMusic(audio),
+    setMusic: createMusic(audio),
     vibrate: createVibrator(audio.edge),
   };
 }

@@ -3,63 +3,84 @@ import { Platform } from "react-native";
 
 import type { Edge } from "@/src/lib/edge";
 
-import type { CueOutputs } from "../domain/ports";
+import type { CueOutputs, SpeechOptions, SpeechOutcome } from "../domain/ports";
 
 // Android reads "en-US" as an unknown language and falls back to the phone's own.
 const LANGUAGE = Platform.OS === "android" ? "en" : "en-US";
-const END_DEADLINE_MS = 10_000;
+/** A voice that is slow to begin is missing only if it needs this much longer again. */
+const WAKE_DEADLINE_MS = 6000;
+/** Twice what the longest phrase takes, and soon enough for a stand-in to be still true. */
+const END_DEADLINE_MS = 8000;
 
 interface Utterance {
-  /** False if it was stopped before it began. */
-  readonly start: Promise<boolean>;
-  readonly end: Promise<void>;
+  state: "waiting" | "speaking" | "spoken" | "stopped" | "failed";
+  /** Answers once it has left this state. Rejects if it has failed. */
+  leaves(state: "waiting" | "speaking"): Promise<void>;
 }
 
-function utter(phrase: string): Utterance {
-  let onEnd = (): void => {};
-  const end = new Promise<void>((resolve) => (onEnd = resolve));
-  const start = new Promise<boolean>((resolve, reject) => {
-    void end.then(() => resolve(false));
-    Speech.speak(phrase, {
-      language: LANGUAGE,
-      onStart: () => resolve(true),
-      onDone: onEnd,
-      onStopped: onEnd,
-      onError(error) {
-        reject(error.message || "The speech engine reported an error.");
-        onEnd();
-      },
-    });
-  });
-  return { start, end };
-}
+function utter(phrase: string, volume: number): Utterance {
+  let onChange = (): void => {};
+  const utterance: Utterance = {
+    state: "waiting",
+    async leaves(state) {
+      if (utterance.state === state) await new Promise<void>((resolve) => (onChange = resolve));
+      if (utterance.state === "failed") throw new Error("The speech engine reported an error.");
+    },
+  };
 
-export function createVoice({ attempt }: Edge): Pick<CueOutputs, "speak" | "stopWords"> {
-  let wanted: Utterance | null = null;
-
-  function stop(): void {
-    wanted = null;
-    void attempt("stop the voice", Speech.stop);
+  function enter(state: Utterance["state"]): void {
+    utterance.state = state;
+    onChange();
   }
 
-  async function speak(phrase: string): Promise<boolean> {
-    const utterance = utter(phrase);
-    wanted = utterance;
-    void utterance.end.then(() => wanted === utterance && (wanted = null));
-    const start = await attempt("speak", async () => {
-      const hasBegun = await utterance.start;
-      // A stop does not reach the words that wait for the engine to wake (SpeechModule.kt:74).
-      if (hasBegun && wanted !== utterance) stop();
-      return hasBegun;
-    });
-    const hasBegun = start.worked && start.value;
-    if (hasBegun) await attempt("finish speaking", () => utterance.end, END_DEADLINE_MS);
+  Speech.speak(phrase, {
+    language: LANGUAGE,
+    volume,
+    onStart: () => enter("speaking"),
+    onDone: () => enter("spoken"),
+    onStopped: () => enter("stopped"),
+    onError: () => enter("failed"),
+  });
+  return utterance;
+}
+
+export function createVoice({ attempt, clock }: Edge): Pick<CueOutputs, "speak" | "stopWords"> {
+  let current: Utterance | null = null;
+
+  function stopWords(): void {
+    const isInEngine = current?.state === "waiting" || current?.state === "speaking";
+    current = null;
+    if (isInEngine) void attempt("stop the voice", Speech.stop);
+  }
+
+  async function follow(utterance: Utterance, options: SpeechOptions): Promise<SpeechOutcome> {
+    const isStill = (state: Utterance["state"]): boolean =>
+      utterance === current && utterance.state === state;
+
+    await attempt("speak at once", () => utterance.leaves("waiting"));
+    const leftMs = options.trueUntil - clock.now();
+    if (isStill("waiting") && leftMs > 0) {
+      options.onSlow?.();
+      await attempt("speak", () => utterance.leaves("waiting"), leftMs);
+      if (isStill("waiting") && leftMs >= WAKE_DEADLINE_MS) return "no voice";
+    }
+    if (isStill("speaking")) {
+      await attempt("finish speaking", () => utterance.leaves("speaking"), END_DEADLINE_MS);
+    }
+    if (isStill("failed")) return "no voice";
+    return utterance.state === "spoken" ? "spoken" : "unheard";
+  }
+
+  async function speak(phrase: string, options: SpeechOptions): Promise<SpeechOutcome> {
+    const utterance = utter(phrase, options.volume ?? 1);
+    current = utterance;
+    const outcome = await follow(utterance, options);
     // An utterance is reported to stall on iOS, and all later ones wait behind it until a stop.
-    if (wanted === utterance) stop();
-    return hasBegun;
+    if (utterance === current) stopWords();
+    return outcome;
   }
 
   // Wakes Android's engine, so that the first words are not late. On iOS it would only hold them up.
   if (Platform.OS === "android") void attempt("wake the voice", Speech.getAvailableVoicesAsync);
-  return { speak, stopWords: () => void (wanted && stop()) };
+  return { speak, stopWords };
 }

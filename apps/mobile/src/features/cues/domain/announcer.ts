@@ -1,12 +1,15 @@
-import { type Cue, isBoundary, PAUSE_PHRASE, type Signal } from "@couch-10k/timer";
+import { type Cue, isBoundary, PAUSE_PHRASE, type Signal, STALE_AFTER_MS } from "@couch-10k/timer";
 
 import type { Clock } from "@/src/lib/clock";
 import type { CueHealth, Settings } from "@/src/store/state";
 
-import type { CueOutputs } from "./ports";
+import type { CueOutputs, SpeechOptions } from "./ports";
+import { type Activity, createTurns, type Turn } from "./turns";
 
-/** The words wait for the tone, which would drown them. */
-const WORDS_AFTER_TONE_MS = 500;
+/** No tone is longer. */
+const TONE_MS = 500;
+/** Any later, a vibration would not be taken for the answer to a Pause. */
+const CONFIRM_WITHIN_MS = STALE_AFTER_MS + 1000;
 
 export interface Occasion extends Settings {
   readonly isForeground: boolean;
@@ -18,27 +21,26 @@ export interface Announcer {
   /** Gives cues that are due together. A boundary cuts in, while remarks wait their turn. */
   announce(cues: readonly Cue[], occasion: Occasion): void;
   confirmPause(settings: Settings): void;
+  /** Tries these again with no volume, to learn whether they still fail. */
+  recheck(failing: { tone: boolean; voice: boolean }): void;
   stopWords(): void;
   hush(): void;
-  isBusy(): boolean;
+  activity(): Activity;
 }
 
 interface AnnouncerListener {
   onHealth(health: Partial<CueHealth>): void;
-  onIdle(): void;
+  /** Told of each change that no `announce` or `hush` has made. */
+  onActivity(): void;
+  /** If so, words that fail say nothing of the voice. */
+  isInterrupted(): boolean;
 }
 
-interface Words {
+interface Words extends SpeechOptions {
   readonly phrases: readonly string[];
-  /** A phrase that cannot begin by then is dropped. */
-  readonly trueUntil: number;
 }
 
-/** Everything begun since the last hush. */
-interface Turn {
-  isOver: boolean;
-  queue: Promise<void> | null;
-}
+const isCalledOff = (turn: Turn): boolean => turn.state === "called off";
 
 /** Turns cues into words, a tone or a vibration. */
 export function createAnnouncer(
@@ -46,14 +48,21 @@ export function createAnnouncer(
   clock: Clock,
   listener: AnnouncerListener,
 ): Announcer {
-  let current: Turn = { isOver: false, queue: null };
-  let isVoiceFailing = false;
+  const turns = createTurns(listener.onActivity);
+  let lastTone: Signal = "walk";
+  let isVoiceMissing = false;
+
+  const isWanted = (turn: Turn, until: number): boolean =>
+    !isCalledOff(turn) && clock.now() <= until;
+
+  const pauseWords = (): Words => ({
+    phrases: [PAUSE_PHRASE],
+    trueUntil: clock.now() + STALE_AFTER_MS,
+  });
 
   function stopWords(): void {
-    current.isOver = true;
-    current = { isOver: false, queue: null };
+    turns.callOffAll();
     outputs.stopWords();
-    outputs.raiseMusic();
   }
 
   function hush(): void {
@@ -61,40 +70,42 @@ export function createAnnouncer(
     outputs.stopTone();
   }
 
-  function enqueue(perform: (turn: Turn) => Promise<unknown>): void {
-    const turn = current;
-    const queue = (turn.queue?.then(() => perform(turn)) ?? perform(turn)).then(() => {
-      if (turn.queue !== queue) return;
-      turn.queue = null;
-      listener.onIdle();
-    });
-    turn.queue = queue;
+  function noteVoice(isMissing: boolean): void {
+    isVoiceMissing = isMissing;
+    listener.onHealth({ voiceFailed: isMissing });
   }
 
-  /** False only if the voice failed: words that are stale or called off need no stand-in. */
-  async function say({ phrases, trueUntil }: Words, turn: Turn, afterMs = 0): Promise<boolean> {
-    const isWanted = (): boolean => !turn.isOver && clock.now() <= trueUntil;
-    if (!isWanted()) return true;
-    outputs.dipMusic();
-    if (afterMs > 0) await clock.wait(afterMs);
-    let failedAt: number | null = null;
-    for (const [index, phrase] of phrases.entries()) {
-      if (!isWanted() || failedAt !== null) break;
-      if (!(await outputs.speak(phrase))) failedAt = index;
+  /** Answers whether all were spoken. None follows one that failed: alone, it would mislead. */
+  async function say(words: Words, turn: Turn): Promise<boolean> {
+    for (const phrase of words.phrases) {
+      if (!isWanted(turn, words.trueUntil)) return false;
+      const outcome = await outputs.speak(phrase, words);
+      if (outcome === "no voice" && !listener.isInterrupted()) noteVoice(true);
+      if (outcome !== "spoken") return false;
+      noteVoice(false);
     }
-    if (turn.isOver) return true;
-    outputs.raiseMusic();
-    isVoiceFailing = failedAt === 0;
-    listener.onHealth({ voiceFailed: isVoiceFailing });
-    return !isVoiceFailing;
+    return true;
   }
 
-  async function playTone(signal: Signal, occasion: Occasion, turn: Turn): Promise<boolean> {
-    const hasPlayed = await outputs.playTone(signal);
-    if (turn.isOver) return true;
-    listener.onHealth({ toneFailed: !hasPlayed });
-    if (!hasPlayed) occasion.onRefused?.();
-    return hasPlayed;
+  async function playTone(signal: Signal, turn: Turn, volume = 1): Promise<boolean> {
+    lastTone = signal;
+    const hasBegun = await outputs.playTone(signal, volume);
+    if (!isCalledOff(turn)) listener.onHealth({ toneFailed: !hasBegun });
+    if (hasBegun) await clock.wait(TONE_MS);
+    return hasBegun;
+  }
+
+  /** A vibration stands in for the tone, and a notification for either. */
+  async function signalWithoutWords(signal: Signal, occasion: Occasion, turn: Turn): Promise<void> {
+    const { soundOn, voiceOn, isForeground, onRefused } = occasion;
+    if (soundOn || voiceOn) {
+      const hasPlayed = await playTone(signal, turn);
+      if (hasPlayed || isCalledOff(turn)) return;
+      onRefused?.();
+    }
+    // The phone's settings may have stopped the one in the pocket, so that never counts as felt.
+    const wasFelt = isForeground && (await outputs.vibrate(signal));
+    if (!wasFelt && !isCalledOff(turn)) onRefused?.();
   }
 
   async function signalChange(
@@ -103,27 +114,32 @@ export function createAnnouncer(
     occasion: Occasion,
     turn: Turn,
   ): Promise<void> {
-    const { soundOn, voiceOn, isForeground } = occasion;
-    // In the pocket the media volume may be zero, so there a boundary always vibrates.
-    const pocketVibration = isForeground ? null : outputs.vibrate(signal);
-    // A voice that failed last time is not waited for again.
-    const tone = soundOn || (voiceOn && isVoiceFailing) ? playTone(signal, occasion, turn) : null;
+    const { soundOn, voiceOn } = occasion;
+    const doWordsSuffice = voiceOn && !soundOn && !isVoiceMissing;
+    let wordless = doWordsSuffice ? null : signalWithoutWords(signal, occasion, turn);
 
-    const byWords = async (): Promise<boolean> =>
-      voiceOn && say(words, turn, tone ? WORDS_AFTER_TONE_MS : 0);
-    const byTone = async (): Promise<boolean> =>
-      tone ?? (voiceOn && playTone(signal, occasion, turn));
-    // The phone's settings may have stopped the one in the pocket, so that never counts as felt.
-    const byVibration = async (): Promise<boolean> => isForeground && outputs.vibrate(signal);
+    function standInForWords(): void {
+      if (isWanted(turn, words.trueUntil)) wordless ??= signalWithoutWords(signal, occasion, turn);
+    }
 
-    // Each stands in for those before it, and a notification for all three.
-    const gotThrough = (await byWords()) || (await byTone()) || (await byVibration());
-    if (!gotThrough && !turn.isOver) occasion.onRefused?.();
-    await pocketVibration;
+    if (voiceOn) {
+      // The tone would drown them.
+      if (wordless) await clock.wait(TONE_MS);
+      const wereSpoken = await say({ ...words, onSlow: standInForWords }, turn);
+      if (!wereSpoken) standInForWords();
+    }
+    await wordless;
+  }
+
+  /** The media volume may be zero. Its turn keeps the app alive to the last buzz. */
+  function vibrateInPocket(signal: Signal): void {
+    const vibration = outputs.vibrate(signal);
+    turns.add("silent", () => vibration);
   }
 
   return {
     announce(cues, occasion) {
+      const { soundOn, voiceOn, isForeground } = occasion;
       const signal = cues.find(isBoundary)?.signal;
       const words = {
         phrases: cues.flatMap((cue) => cue.phrases),
@@ -131,20 +147,29 @@ export function createAnnouncer(
       };
       if (signal) {
         hush();
-        enqueue((turn) => signalChange(signal, words, occasion, turn));
-      } else if (occasion.voiceOn && cues.length > 0) {
-        enqueue((turn) => say(words, turn));
+        const kind = soundOn || voiceOn ? "audible" : "silent";
+        turns.add(kind, (turn) => signalChange(signal, words, occasion, turn));
+        if (!isForeground) vibrateInPocket(signal);
+      } else if (voiceOn && cues.length > 0) {
+        turns.add("audible", (turn) => say(words, turn));
       }
     },
     confirmPause({ voiceOn }) {
       hush();
-      enqueue(async (turn) => {
-        const words = { phrases: [PAUSE_PHRASE], trueUntil: Infinity };
-        if (!voiceOn || !(await say(words, turn))) await outputs.vibrate("pause");
+      const confirmBy = clock.now() + CONFIRM_WITHIN_MS;
+      turns.add(voiceOn ? "audible" : "silent", async (turn) => {
+        const wasSpoken = voiceOn && (await say(pauseWords(), turn));
+        if (!wasSpoken && isWanted(turn, confirmBy)) await outputs.vibrate("pause");
       });
+    },
+    recheck({ tone, voice }) {
+      if (turns.activity() !== "idle") return;
+      if (tone) turns.add("silent", (turn) => playTone(lastTone, turn, 0));
+      if (voice) turns.add("silent", (turn) => say({ ...pauseWords(), volume: 0 }, turn));
+      listener.onActivity();
     },
     stopWords,
     hush,
-    isBusy: () => current.queue !== null,
+    activity: turns.activity,
   };
 }

@@ -2,16 +2,19 @@ import { type Boundary, elapsedMs, isBoundary } from "@couch-10k/timer";
 
 import { createAlarm } from "@/src/lib/alarm";
 import type { Edge } from "@/src/lib/edge";
-import type { Move } from "@/src/store/events";
+import { isByRunner, type Move } from "@/src/store/events";
 import type { TrainerStore } from "@/src/store/trainer-store";
 
 import { createAnnouncer, type Occasion } from "./announcer";
 import { cuesOfMove, dueCues } from "./due-cues";
+import { createInterruption } from "./interruption";
 import { createKeeper } from "./keeper";
 import { lockScreenCard } from "./lock-screen-card";
 import { createNotificationNet } from "./notification-net";
 import type { CueOutputs, KeepAlive, KeepAliveListener, Loudness, Notifications } from "./ports";
-import { latestBoundary, nextStepMs, type Stretch, stretchOf } from "./stretch";
+import { startRechecks } from "./recheck";
+import { imminentCues, latestBoundary, nextStepMs, type Stretch, stretchOf } from "./stretch";
+import { wantedHolds } from "./wanted-holds";
 import {
   loudnessFor,
   postedNotification,
@@ -32,22 +35,31 @@ export function startCueEngine(store: TrainerStore, devices: CueDevices): void {
   const { edge } = devices;
   const { clock } = edge;
   const setAlarm = createAlarm(clock, actions.tick);
+  const interruption = createInterruption(clock);
   const announcer = createAnnouncer(devices.outputs, clock, {
     onHealth: actions.reportCueHealth,
-    onIdle: updateKeepAlive,
+    onActivity: updateHolds,
+    isInterrupted: interruption.isUnderWay,
   });
   const net = createNotificationNet(devices.notifications, edge, (ids, hasGap) => {
     actions.recordNotifications(ids);
     actions.reportCueHealth({ schedulingFailed: hasGap });
-    updateKeepAlive();
+    updateHolds();
   });
   const keepAlive = devices.createKeepAlive({
     onBeat(isHolding) {
       keeper.noteBeat(isHolding);
       clock.runOverdue();
       actions.tick();
+      if (isHolding && stretch && interruption.isUnderWay()) endInterruption(stretch);
     },
-    onCardPress: (target) => (target === "card" ? actions.openTimer() : actions[target]()),
+    onInterrupted() {
+      if (stretch) interruption.begin();
+    },
+    onCardPress(target) {
+      if (target === "card") actions.openTimer();
+      else actions[target]();
+    },
     onStoppedBySystem: () => actions.reportCueHealth({ wasStoppedBySystem: true }),
   });
   const keeper = createKeeper(keepAlive, clock);
@@ -71,12 +83,11 @@ export function startCueEngine(store: TrainerStore, devices: CueDevices): void {
     const { soundOn, voiceOn, isForeground } = occasion();
     // Otherwise the scheduled one has come by itself.
     if (!isForeground && boundary.atMs !== withdrawnMs) return undefined;
-    const post = (loudness: Loudness): unknown =>
-      (posted = postedNotification(from, boundary, loudness));
     // Android's Media vibration setting can stop the app's own vibration, but not this one.
-    if (!isForeground) post(soundOn || voiceOn ? "quiet" : "vibration");
+    const loudness: Loudness = soundOn || voiceOn ? "quiet" : "vibration";
+    if (!isForeground) posted = postedNotification(from, boundary, loudness);
     return () => {
-      post(loudnessFor(soundOn));
+      posted = postedNotification(from, boundary, loudnessFor(soundOn));
       updateNet();
     };
   }
@@ -86,7 +97,8 @@ export function startCueEngine(store: TrainerStore, devices: CueDevices): void {
     cuedUpToMs = Math.max(fromMs, clock.now() - from.zeroAt);
     const due = dueCues(from, { fromMs, toMs: cuedUpToMs, wasInFront, withdrawnMs });
     const boundary = due.find(isBoundary);
-    announcer.announce(due, { ...occasion(), onRefused: boundary && accompany(from, boundary) });
+    const onRefused = boundary && accompany(from, boundary);
+    announcer.announce(due, { ...occasion(), onRefused });
 
     const nearMs = latestBoundary(from, cuedUpToMs)?.atMs ?? 0;
     if (nearMs > cuedUpToMs && keeper.isAlive()) withdrawnMs = nearMs;
@@ -99,37 +111,56 @@ export function startCueEngine(store: TrainerStore, devices: CueDevices): void {
     net.want(stretch && !isRefused ? wantedNotifications(stretch, situation) : []);
   }
 
-  function updateKeepAlive(): void {
-    const { soundOn, voiceOn } = state.getState().settings;
-    const isOfUse = soundOn || voiceOn || !keepAlive.isAudio;
-    const isOver = session?.state === "finished" && !announcer.isBusy();
-    keepAlive.show(session && !isOver ? lockScreenCard(session, clock.now()) : null);
-    const isNeeded = isOfUse && session !== null && session.state !== "paused" && !isOver;
-    // A phone that slept now could not retry a cancel that hangs, and would sound in the pause.
-    const isCancelling = keeper.isAlive() && net.isBusy();
-    keeper.want(isNeeded || isCancelling);
-    actions.reportCueHealth({ isReadyForPocket: keeper.isAlive() || !isOfUse });
+  function updateHolds(): void {
+    const { settings } = state.getState();
+    const isKeepAliveOfUse = settings.soundOn || settings.voiceOn || !keepAlive.isAudio;
+    const { hasCard, isKeptAlive, music } = wantedHolds({
+      ...settings,
+      session,
+      imminent: stretch ? imminentCues(stretch, cuedUpToMs) : [],
+      activity: announcer.activity(),
+      isInterrupted: interruption.isUnderWay(),
+      isKeepAliveOfUse,
+      isCancelling: keeper.isAlive() && net.isBusy(),
+    });
+    keepAlive.show(session && hasCard ? lockScreenCard(session, clock.now()) : null);
+    keeper.want(isKeptAlive);
+    devices.outputs.setMusic(music);
+    actions.reportCueHealth({ isReadyForPocket: keeper.isAlive() || !isKeepAliveOfUse });
   }
 
   /** Safe to call at any time, and as often as need be. */
   function update(): void {
     if (stretch) giveDueCues(stretch);
     wasInFront = state.getState().isForeground;
-    setAlarm(stretch ? stretch.zeroAt + nextStepMs(stretch, cuedUpToMs) - clock.now() : Infinity);
+    const nextStepAt = stretch ? stretch.zeroAt + nextStepMs(stretch, cuedUpToMs) : Infinity;
+    setAlarm(nextStepAt - clock.now());
     updateNet();
-    updateKeepAlive();
+    updateHolds();
+  }
+
+  function endInterruption(from: Stretch): void {
+    const cue = interruption.end(from);
+    announcer.hush();
+    // The app may have been woken by being opened, hours later. Then the summary says it.
+    const isOnScreen = cue?.signal === "finish" && state.getState().isForeground;
+    if (cue && !isOnScreen) announcer.announce([cue], occasion());
+    updateHolds();
   }
 
   function follow(move: Move): void {
     const { kind } = move;
     session = move.session;
     if (kind !== "timeUp") stretch = stretchOf(session);
-    if (kind !== "timeUp" && kind !== "clock") {
+    if (isByRunner(move)) {
       cuedUpToMs = session ? elapsedMs(session, move.at) : 0;
       withdrawnMs = null;
       posted = null;
+      interruption.noteMove(stretch);
     }
-    if (kind === "start") actions.reportCueHealth({ toneFailed: false, wasStoppedBySystem: false });
+    if (kind === "start") {
+      actions.reportCueHealth({ toneFailed: false, voiceFailed: false, wasStoppedBySystem: false });
+    }
     if (kind === "pause") announcer.confirmPause(state.getState().settings);
     else if (kind === "stop") announcer.hush();
     else announcer.announce(cuesOfMove(move, stretch), occasion());
@@ -152,5 +183,6 @@ export function startCueEngine(store: TrainerStore, devices: CueDevices): void {
     const hasChanged = settings !== before.settings || permission !== before.permission;
     if (hasComeOrGone || hasChanged) actions.tick();
   });
+  startRechecks(state, announcer, clock);
   update();
 }

@@ -34,23 +34,37 @@ export function createKeeper(device: KeepAlive, clock: Clock): Keeper {
     device.renew();
   }
 
-  return {
-    want(next) {
-      if (next === isWanted) return;
-      isWanted = next;
-      if (isWanted) return renew();
+  function want(next: boolean): void {
+    if (next === isWanted) return;
+    isWanted = next;
+    if (isWanted) {
+      renew();
+    } else {
       lastBeatAt = -Infinity;
       device.rest();
-    },
-    noteBeat(isHolding) {
-      // After a call iOS restarts what it interrupted, even if the workout has been paused since.
-      if (!isWanted) return isHolding ? device.rest() : undefined;
-      lastBeatAt = isHolding ? clock.now() : -Infinity;
-      if (!isHolding) return retry.later();
-      retry.reset();
-      setRenewal(RENEW_AFTER_MS);
-    },
-    renew,
-    isAlive,
-  };
+    }
+  }
+
+  function noteHold(): void {
+    lastBeatAt = clock.now();
+    retry.reset();
+    setRenewal(RENEW_AFTER_MS);
+  }
+
+  function noteLoss(): void {
+    const isNews = isAlive();
+    lastBeatAt = -Infinity;
+    // The first try is at once, so that even the shortest interruption is noticed.
+    if (isNews) renew();
+    else retry.later();
+  }
+
+  function noteBeat(isHolding: boolean): void {
+    if (isWanted && isHolding) noteHold();
+    else if (isWanted) noteLoss();
+    // After a call iOS restarts what it interrupted, even if the workout has been paused since.
+    else if (isHolding) device.rest();
+  }
+
+  return { want, noteBeat, renew, isAlive };
 }

@@ -4,22 +4,30 @@ import { createRetry } from "@/src/lib/retry";
 import type { Loudness, Notifications } from "./ports";
 import type { WantedNotification } from "./wanted-notifications";
 
-type Status =
-  | "asking"
-  | "done"
+type State =
+  | "placing"
+  | "placed"
+  | "cancelling"
+  /** It is cancelled, and is being taken off the screen in case it had fired. */
+  | "dismissing"
+  /** Such an entry is forgotten. */
+  | "gone"
   /** It waits for the next retry, or for its answer to come after all. */
   | "failed"
   /** The system may hold anything under this id, so it is to be asked again. */
-  | "inDoubt";
+  | "in doubt";
 
-/** What was last asked for under one id. */
+/** What was last asked for under one id, and how far that has got. */
 interface Entry {
-  /** Null is a cancellation. */
-  readonly loudness: Loudness | null;
+  readonly order: Loudness | "cancel";
   /** Null if it was posted at once, or by an earlier process. */
   readonly fireAt: number | null;
-  status: Status;
+  state: State;
 }
+
+const NO_ENTRY: Readonly<Entry> = { order: "cancel", fireAt: null, state: "gone" };
+const UNDER_WAY: readonly State[] = ["placing", "cancelling", "dismissing"];
+const IN_EFFECT: readonly State[] = ["placed", "dismissing", "gone"];
 
 export interface NotificationNet {
   /** Makes the system's notifications match these, and keeps trying until they do. */
@@ -36,104 +44,106 @@ export function createNotificationNet(
   report: (ids: string[], hasGap: boolean) => void,
 ): NotificationNet {
   const entries = new Map<string, Entry>();
-  const retry = createRetry(clock, () => doubt(idsOf(({ status }) => status === "failed")));
+  const retry = createRetry(clock, () => doubt(idsIn("failed")));
   let wanted: readonly WantedNotification[] = [];
-  /** Set when cancelling one by one has not been enough. */
-  let isSweepDue = false;
+  /** It turns to all at once when a cancel has failed, and that waits until none is wanted. */
+  let cancelling: "one by one" | "all at once" = "one by one";
 
   const idsOf = (fits: (entry: Entry) => boolean): string[] =>
-    [...entries].flatMap(([id, entry]) => (fits(entry) ? id : []));
-  const isPlaced = ({ loudness }: Entry): boolean => loudness !== null;
+    [...entries].filter(([, entry]) => fits(entry)).map(([id]) => id);
+  const idsIn = (...states: State[]): string[] => idsOf(({ state }) => states.includes(state));
   const isToCome = (fireAt: number | null): boolean => fireAt !== null && fireAt > clock.now();
-  const isAny = (status: Status): boolean =>
-    [...entries.values()].some((entry) => entry.status === status);
-  const isBusy = (): boolean => isAny("asking");
+  const isBusy = (): boolean => idsIn(...UNDER_WAY).length > 0;
 
   function doubt(ids: readonly string[]): void {
-    for (const id of ids) {
-      entries.set(id, { loudness: null, fireAt: null, ...entries.get(id), status: "inDoubt" });
-    }
+    for (const id of ids) entries.set(id, { ...(entries.get(id) ?? NO_ENTRY), state: "in doubt" });
     reconcile();
   }
 
-  function settle(id: string, entry: Entry, status: "done" | "failed"): void {
-    const latest = entries.get(id) ?? { loudness: null, status: "done" };
+  function settle(id: string, entry: Entry, state: "placed" | "gone" | "failed"): void {
+    const latest = entries.get(id) ?? NO_ENTRY;
     if (latest !== entry) {
       // It has ended after the call that replaced it, and may have undone that.
-      if (latest.status === "done" && latest.loudness !== entry.loudness) doubt([id]);
+      if (IN_EFFECT.includes(latest.state) && latest.order !== entry.order) doubt([id]);
       return;
     }
-    entry.status = status;
-    if (status === "done" && !isPlaced(entry)) entries.delete(id);
-    if (status === "failed" && !isPlaced(entry)) isSweepDue = true;
+    entry.state = state;
+    if (state === "gone") entries.delete(id);
+    if (state === "failed" && entry.order === "cancel") cancelling = "all at once";
     // While answers keep coming, the calls that missed their deadline are only further back in line.
-    if (status === "done") retry.reset();
-    if (isAny("failed")) retry.later();
+    if (state !== "failed") retry.reset();
+    if (idsIn("failed").length > 0) retry.later();
     reconcile();
     if (!isBusy()) reportSettled();
   }
 
   function reportSettled(): void {
-    const held = idsOf((entry) => isPlaced(entry) && entry.status === "done");
+    const held = idsIn("placed");
     const hasGap = wanted.some(({ id, fireAt }) => isToCome(fireAt) && !held.includes(id));
     report(held, hasGap);
   }
 
-  async function ask(id: string, entry: Entry, call: () => Promise<void>): Promise<void> {
+  // This and `cancel` settle inside the attempt, so that an answer counts even after its deadline.
+  async function place({ id, fireAt, boundary, loudness }: WantedNotification): Promise<void> {
+    const { title, body, signal } = boundary;
+    const entry: Entry = { order: loudness, fireAt, state: "placing" };
     entries.set(id, entry);
-    const what = isPlaced(entry) ? "schedule a notification" : "cancel a notification";
-    // Settled inside the attempt, so that an answer counts even after its deadline.
-    const { worked } = await attempt(what, () => call().then(() => settle(id, entry, "done")));
+    const { worked } = await attempt("schedule a notification", async () => {
+      await notifications.schedule(id, fireAt, title, body, { loudness, signal });
+      settle(id, entry, "placed");
+    });
     if (!worked) settle(id, entry, "failed");
   }
 
-  function place({ id, fireAt, boundary, loudness }: WantedNotification): void {
-    const { title, body, signal } = boundary;
-    void ask(id, { loudness, fireAt, status: "asking" }, () =>
-      notifications.schedule(id, fireAt, title, body, { loudness, signal }),
-    );
-  }
-
-  function cancel(id: string, { fireAt }: Entry): void {
-    void ask(id, { loudness: null, fireAt, status: "asking" }, async () => {
+  async function cancel(id: string, { fireAt }: Entry): Promise<void> {
+    const entry: Entry = { order: "cancel", fireAt, state: "cancelling" };
+    entries.set(id, entry);
+    const { worked } = await attempt("cancel a notification", async () => {
       await notifications.cancel([id]);
       // Afterwards, since it can fire until it is cancelled.
-      if (!isToCome(fireAt)) await notifications.dismiss(id);
+      if (!isToCome(fireAt)) {
+        if (entry.state === "cancelling") entry.state = "dismissing";
+        await notifications.dismiss(id);
+      }
+      settle(id, entry, "gone");
     });
+    if (!worked) settle(id, entry, "failed");
   }
 
   function isLacking({ id, fireAt, loudness }: WantedNotification): boolean {
-    const entry = entries.get(id);
-    const isNew = entry?.loudness !== loudness;
+    const { order, state } = entries.get(id) ?? NO_ENTRY;
+    const isNew = order !== loudness;
     // One that was posted at once is never posted again: it would sound at the wrong moment.
     if (fireAt === null) return isNew;
-    return isToCome(fireAt) && (isNew || entry.status === "inDoubt");
+    return isToCome(fireAt) && (isNew || state === "in doubt");
   }
 
   function cancelUnwanted(): void {
     entries.forEach((entry, id) => {
-      const mayBeThere = isPlaced(entry) || entry.status === "inDoubt";
-      if (mayBeThere && !wanted.some((one) => one.id === id)) cancel(id, entry);
+      const mayBeThere = entry.order !== "cancel" || entry.state === "in doubt";
+      const isWanted = wanted.some((one) => one.id === id);
+      if (mayBeThere && !isWanted) void cancel(id, entry);
     });
   }
 
-  async function sweep(): Promise<void> {
-    isSweepDue = false;
-    const swept = [...entries];
+  async function cancelAll(): Promise<void> {
+    cancelling = "one by one";
+    const cancelled = [...entries];
     await notifications.cancelAll();
     // It may have landed after a new set was placed, and taken that too.
-    doubt(idsOf(isPlaced));
+    doubt(idsOf(({ order }) => order !== "cancel"));
     await notifications.dismissAll();
-    for (const [id, entry] of swept) settle(id, entry, "done");
+    for (const [id, entry] of cancelled) settle(id, entry, "gone");
   }
 
   function reconcile(): void {
     wanted.filter(isLacking).forEach(place);
     // An old set stays until the first of the new one is in, so that a kill never finds none.
     const known = wanted.flatMap(({ id }) => entries.get(id) ?? []);
-    if (known.length === 0 || known.some(({ status }) => status !== "asking")) cancelUnwanted();
-    if (isSweepDue && wanted.length === 0 && !isBusy()) {
-      void attempt("cancel all notifications", sweep);
+    const isAnyIn = known.some(({ state }) => !UNDER_WAY.includes(state));
+    if (known.length === 0 || isAnyIn) cancelUnwanted();
+    if (cancelling === "all at once" && wanted.length === 0 && !isBusy()) {
+      void attempt("cancel all notifications", cancelAll);
     }
   }
 
@@ -148,7 +158,7 @@ export function createNotificationNet(
   async function retime(): Promise<void> {
     const pending = await notifications.pendingIds();
     for (const one of wanted.filter(({ id }) => pending.includes(id))) {
-      place(isToCome(one.fireAt) ? one : { ...one, fireAt: null });
+      void place(isToCome(one.fireAt) ? one : { ...one, fireAt: null });
     }
   }
 

@@ -60,6 +60,8 @@ export interface KeepAlive {
 export interface KeepAliveListener {
   /** True is evidence that the app is being kept alive, and false that it no longer is. */
   onBeat(isHolding: boolean): void;
+  /** The system refuses the app any sound. A beat that holds tells when that is over. */
+  onInterrupted(): void;
   onCardPress(target: "card" | "pause" | "resume"): void;
   /** Only the runner can keep that from happening again, in the phone's settings. */
   onStoppedBySystem(): void;
@@ -67,17 +69,30 @@ export interface KeepAliveListener {
 
 export type VibrationKind = Signal | "pause";
 
+export interface SpeechOptions {
+  /** Words that have not begun by then are dropped. */
+  readonly trueUntil: number;
+  readonly volume?: number;
+  /** The voice is slow to begin, and is still being waited for. */
+  readonly onSlow?: () => void;
+}
+
+/** Words that were stopped, went stale or stalled are `unheard`, and the voice may be well. */
+export type SpeechOutcome = "spoken" | "unheard" | "no voice";
+
+/** The runner's music is low for a cue, up between cues, and left alone outside a workout. */
+export type MusicWish = "low" | "up" | "alone";
+
 /** Each promise says, within seconds, whether it reached the runner as far as the app can tell. */
 export interface CueOutputs {
   /** Answers when the tone begins. */
-  playTone(signal: Signal): Promise<boolean>;
+  playTone(signal: Signal, volume: number): Promise<boolean>;
   stopTone(): void;
-  /** Answers when the phrase is over, with whether it was begun. */
-  speak(phrase: string): Promise<boolean>;
+  /** Answers when the phrase is over. */
+  speak(phrase: string, options: SpeechOptions): Promise<SpeechOutcome>;
   stopWords(): void;
   /** Answers when it is over. */
   vibrate(kind: VibrationKind): Promise<boolean>;
-  /** Holds the runner's music low for the words, where the platform allows it. */
-  dipMusic(): void;
-  raiseMusic(): void;
+  /** Nothing waits for it, and the latest wish wins. */
+  setMusic(wish: MusicWish): void;
 }

@@ -2,15 +2,11 @@ import { openSettings } from "expo-linking";
 import type { ReactElement } from "react";
 
 import { Notice } from "@/src/components/notice";
+import { areTonesMissing, isVoiceMissing } from "@/src/store/state";
 import { useTrainerState } from "@/src/store/trainer-context";
 import { useFailureToast } from "@/src/store/use-failure-toast";
 
-import {
-  areBackgroundCuesOff,
-  areTonesMissing,
-  isVoiceMissing,
-  wasStoppedBySystem,
-} from "../cue-trouble";
+import { areBackgroundCuesOff, wasStoppedBySystem } from "../cue-trouble";
 
 export function CueBanners({ onOpenSettings }: { onOpenSettings: () => void }): ReactElement {
   const lacksTones = useTrainerState(areTonesMissing);
