@@ -9,6 +9,7 @@ import {
   positionAfter,
   runningSeconds,
   totalSeconds,
+  weekToComeBackTo,
   workoutAt,
   workoutById,
   workoutsOfWeek,
@@ -72,9 +73,9 @@ describe("the plan", () => {
 describe("the position", () => {
   test.each([
     ["moves to the next day", "w01d1", done("w01d1"), "w01d2"],
-    ["looks ahead before it looks back", "w03d1", done("w03d1"), "w03d2"],
+    ["follows a workout done out of order", "w03d1", done("w03d1"), "w03d2"],
     ["steps over completed workouts", "w01d2", done("w01d2", "w01d3", "w02d1"), "w02d2"],
-    ["wraps round to one left out", "w12d2", allBut("w04d2", "w09d1"), "w04d2"],
+    ["never goes back to one left out", "w09d1", allBut("w02d2"), "w12d3"],
     ["stays on the event after the event", "w12d3", done("w12d3"), "w12d3"],
     ["rests on the event when nothing is left", "w05d1", allBut(), "w12d3"],
   ])("%s", (_, justDone, completions, expected) => {
@@ -91,6 +92,30 @@ describe("the position", () => {
     expect(isProgrammeComplete(event, allBut("w12d3"))).toBe(false);
     expect(isProgrammeComplete({ currentWeek: 2, currentDay: 1 }, allBut("w02d1"))).toBe(false);
   });
+});
+
+test.each([
+  ["w06d3", 13.99, null],
+  ["w06d3", 14, 5],
+  ["w06d1", 30, 4],
+  ["w06d3", 400, 1],
+  ["w01d2", 14, 1],
+  ["w06d3", -30, null],
+])("after %s and %d days away, the week to come back to is %s", (workoutId, days, week) => {
+  const completions = {
+    w09d1: { workoutId: "w09d1", completedAt: "2026-01-01T07:00:00.000Z" },
+    [workoutId]: { workoutId, completedAt: "2027-01-01T07:00:00.000Z" },
+    w10d1: { workoutId: "w10d1" },
+  };
+  const now = Date.parse("2027-01-01T07:00:00Z") + days * 86_400_000;
+  expect(weekToComeBackTo(completions, now)).toBe(week);
+});
+
+test("with no dated workout, there is no week to come back to", () => {
+  expect([{}, done("w03d1")].map((completions) => weekToComeBackTo(completions, 2e12))).toEqual([
+    null,
+    null,
+  ]);
 });
 
 test("percentages round down", () => {

@@ -1,4 +1,4 @@
-import type { Completions, PlanWorkout, Progress } from "./types";
+import type { Completion, Completions, PlanWorkout, Progress } from "./types";
 import { EVENT_ID, PLAN, workoutById, workoutIdOf } from "./workouts";
 
 const positionOf = ({ week, day }: PlanWorkout): Progress => ({
@@ -20,11 +20,14 @@ function firstIncomplete(workouts: readonly PlanWorkout[], completions: Completi
 export const earliestIncomplete = (completions: Completions): Progress =>
   firstIncomplete(PLAN, completions);
 
-/** Looks ahead first, then wraps round to workouts left out. The event ends the programme. */
-export function positionAfter(done: PlanWorkout, completions: Completions): Progress {
-  if (done.isEvent) return positionOf(done);
-  return firstIncomplete([...PLAN.slice(PLAN.indexOf(done) + 1), ...PLAN], completions);
-}
+/** It never goes back to a day that was left out. */
+export const positionAfter = (done: PlanWorkout, completions: Completions): Progress =>
+  firstIncomplete(PLAN.slice(PLAN.indexOf(done) + 1), completions);
+
+export const latestCompletion = (completions: Completions): Completion | undefined =>
+  Object.values(completions).sort((a, b) =>
+    (b.completedAt ?? "").localeCompare(a.completedAt ?? ""),
+  )[0];
 
 export const countComplete = (workouts: readonly PlanWorkout[], completions: Completions): number =>
   workouts.filter((workout) => isComplete(workout, completions)).length;

@@ -1,6 +1,13 @@
-import { countComplete } from "./position";
-import type { Completion, Completions, Interval, IntervalKind, PlanWorkout } from "./types";
-import { EVENT_DISTANCE_KM, EVENT_ID, PLAN, runningSeconds, totalSeconds } from "./workouts";
+import { countComplete, workoutAt } from "./position";
+import type {
+  Completion,
+  Completions,
+  Interval,
+  IntervalKind,
+  PlanWorkout,
+  Progress,
+} from "./types";
+import { PLAN, runningSeconds, totalSeconds } from "./workouts";
 
 export const EVENT_NAME = "10K Event";
 
@@ -46,19 +53,14 @@ export function describeMainBlock({ intervals }: PlanWorkout): string {
 }
 
 export const SCHEDULE_ADVICE = "Three runs a week, with a rest day between them.";
-export const REPEAT_ADVICE =
-  "Repeating a week is normal, if it felt too hard or you have been away.";
 export const PACE_ADVICE = "Run slowly enough to talk, and stop if it hurts.";
 export const LOCK_ADVICE = "You can lock your phone now";
 
-const NOTES: Readonly<Record<string, string>> = {
-  w05d3: "This is your first non-stop run. Start slower than you think you need to.",
-  w12d2: "This one is an easy run. Keep it gentle, and save your legs for the 10K.",
-  [EVENT_ID]: `The app measures no distance. If you are not at ${EVENT_DISTANCE_KM} km after 70:00, keep going at your own pace.`,
-};
+export const welcomeBackTo = (week: number): string =>
+  bindNumbers(`Welcome back. After a break, ease in with Week ${week}.`);
 
-/** A word for the few workouts that need one. */
-export const noteOn = (workout: PlanWorkout): string | undefined => NOTES[workout.id];
+export const describeContinue = (progress: Progress): string =>
+  bindNumbers(`Continue will lead to ${workoutTitle(workoutAt(progress))}.`);
 
 export const describeCount = (completions: Completions): string =>
   `${countComplete(PLAN, completions)} of ${PLAN.length} workouts done`;

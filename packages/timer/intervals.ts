@@ -41,8 +41,12 @@ export function countedName(workout: PlanWorkout, interval: PlacedInterval): str
   return interval.outOf > 1 ? `${name} ${interval.ordinal} of ${interval.outOf}` : name;
 }
 
-export const isWalkAfterLastRun = (workout: PlanWorkout, interval: PlacedInterval): boolean =>
+const isWalkAfterLastRun = (workout: PlanWorkout, interval: PlacedInterval): boolean =>
   interval.kind === "walk" && workout.intervals[interval.index + 1]?.kind === "cooldown";
+
+/** Whether its caption is a count, such as "Run 2 of 8". */
+export const isCounted = (workout: PlanWorkout, interval: PlacedInterval): boolean =>
+  interval.outOf > 1 && !isWalkAfterLastRun(workout, interval);
 
 /** The app measures no distance, so in the event's cool-down a runner may still be short of 10 km. */
 export const mayRunOn = (workout: PlanWorkout, interval: Interval): boolean =>
@@ -59,5 +63,5 @@ const CAPTIONS: Record<IntervalKind, string> = {
 export function intervalCaption(workout: PlanWorkout, interval: PlacedInterval): string {
   if (mayRunOn(workout, interval)) return "Not at 10 km? Keep going";
   if (isWalkAfterLastRun(workout, interval)) return CAPTIONS.cooldown;
-  return interval.outOf > 1 ? countedName(workout, interval) : CAPTIONS[interval.kind];
+  return isCounted(workout, interval) ? countedName(workout, interval) : CAPTIONS[interval.kind];
 }

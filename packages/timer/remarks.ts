@@ -1,18 +1,14 @@
-import { EVENT_ID, isEventRun, type PlanWorkout, totalSeconds } from "@couch-10k/plan";
+import { isEventRun, type PlanWorkout, specialDayOf, totalSeconds } from "@couch-10k/plan";
 
 import { LONGEST_WAIT_MS, type Remark, STALE_AFTER_MS } from "./cue";
-import { isWalkAfterLastRun, type PlacedInterval, placeIntervals } from "./intervals";
-import { spokenDuration } from "./spoken";
+import { type PlacedInterval, placeIntervals } from "./intervals";
+import { spokenDuration, spokenRuns } from "./spoken";
 
+/** By then the phone is in the pocket. */
+const PREVIEW_SEC = 20;
 const GET_READY_SEC = 10;
 /** A runner who hears nothing for longer cannot tell a working app from a dead one. */
 const LONGEST_SILENCE_SEC = 300;
-
-const SPECIAL_DAYS: Readonly<Record<string, string[]>> = {
-  w05d3: ["Today is your first non-stop run"],
-  w12d2: ["Today is an easy run, to save your legs for the 10K"],
-  [EVENT_ID]: ["Today is your 10K"],
-};
 
 const timeCheck = (atSec: number, phrase: string): Remark => ({
   atMs: atSec * 1000,
@@ -38,28 +34,38 @@ const lastMinuteOf = (workout: PlanWorkout, run: PlacedInterval): Remark =>
     : timeCheck(run.endSec - 60, "Run one more minute");
 
 function remarksOnRun(workout: PlanWorkout, run: PlacedInterval): Remark[] {
-  const { ordinal, seconds, startSec, endSec } = run;
+  const { ordinal, outOf, seconds, startSec, endSec } = run;
   const remarks = [timeCheck(startSec - GET_READY_SEC, "Get ready to run")];
   if (ordinal === 1) remarks.push(guidance(startSec, "Go slow enough to talk"));
   for (let left = LONGEST_SILENCE_SEC; left < seconds; left += LONGEST_SILENCE_SEC) {
     remarks.push(timeCheck(endSec - left, `${spokenDuration(left)} left in this run`));
   }
   if (seconds >= LONGEST_SILENCE_SEC) remarks.push(lastMinuteOf(workout, run));
+  // The event's runner may still be going.
+  if (ordinal === outOf && !workout.isEvent) {
+    remarks.push(guidance(endSec, "The running is done. Great work"));
+  }
   return remarks;
+}
+
+function remarksOnWarmUp(workout: PlanWorkout): Remark[] {
+  const special = specialDayOf(workout);
+  return [
+    guidance(0, "Walk briskly"),
+    ...(special ? [guidance(PREVIEW_SEC, `Today is ${special.name}`)] : []),
+    guidance(PREVIEW_SEC, `After the warm-up, ${spokenRuns(workout)}`),
+  ];
 }
 
 function remarksOn(workout: PlanWorkout, interval: PlacedInterval): Remark[] {
   const { kind, seconds, startSec, endSec } = interval;
   switch (kind) {
     case "warmup":
-      return [guidance(startSec, "Walk briskly", ...(SPECIAL_DAYS[workout.id] ?? []))];
+      return remarksOnWarmUp(workout);
     case "run":
       return remarksOnRun(workout, interval);
     case "walk":
-      // Or the cool-down's "Start walking" would sound as if a run had been missed.
-      return isWalkAfterLastRun(workout, interval)
-        ? [guidance(startSec, "The running is done")]
-        : [];
+      return [];
     case "cooldown": {
       // It is no cool-down to a runner who is going on to 10 km.
       const name = workout.isEvent ? `last ${spokenDuration(seconds)}` : "cool-down";

@@ -15,6 +15,14 @@ export function spokenDuration(totalSec: number): string {
   return `${counted(minutes, "minute")} ${counted(seconds, "second")}`;
 }
 
+/** Such as "8 runs of 1 minute" or "4 runs, the longest 5 minutes". */
+export function spokenRuns({ intervals }: PlanWorkout): string {
+  const lengths = intervals.filter(({ kind }) => kind === "run").map(({ seconds }) => seconds);
+  const runs = lengths.length === 1 ? "one run" : `${lengths.length} runs`;
+  const longest = spokenDuration(Math.max(...lengths));
+  return new Set(lengths).size === 1 ? `${runs} of ${longest}` : `${runs}, the longest ${longest}`;
+}
+
 /** Null where "Start running" or "Start walking" has said it all. */
 function spokenName(workout: PlanWorkout, interval: PlacedInterval): string | null {
   if (interval.kind === "warmup") return "Warm-up";

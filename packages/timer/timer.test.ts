@@ -110,9 +110,8 @@ test("Undo puts the workout where it would have been without the Skip", () => {
 
 test("a run of 8 minutes is broken up too, and each boundary has its notification's text", () => {
   const timeline = cueTimeline(workoutById("w05d2"));
-  expect(
-    timeline.slice(2, 7).map(({ atMs, phrases, body }) => [atMs / MINUTE, ...phrases, body]),
-  ).toEqual([
+  const firstRun = timeline.filter(({ atMs }) => atMs >= 5 * MINUTE && atMs <= 13 * MINUTE);
+  expect(firstRun.map(({ atMs, phrases, body }) => [atMs / MINUTE, ...phrases, body])).toEqual([
     [5, "Start running", "Run 1 of 2, 8 minutes", "Run for 8:00"],
     [5, "Go slow enough to talk", undefined],
     [8, "5 minutes left in this run", undefined],

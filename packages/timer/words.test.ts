@@ -21,15 +21,30 @@ test.each(PLAN)("$id gives the pace, the last minute of each long run, and prais
   expect(secondsOf(workout, /^(Well done|Congratulations)/)).toEqual([totalSeconds(workout)]);
 });
 
-test("a walk after the last run says that the running is over, in words and in its caption", () => {
-  const ids = workoutsSaying(/running is done/);
-  expect(ids).toHaveLength(14);
-  for (const workout of ids.map(workoutById)) {
-    const walk = placeIntervals(workout).at(-2);
-    expect([walk.kind, intervalCaption(workout, walk)]).toEqual(["walk", "The running is done"]);
-    expect(secondsOf(workout, /running is done/)).toEqual([walk.startSec]);
-  }
+test.each(PLAN)("$id says once in its warm-up how many runs it has, and how long", (workout) => {
+  const runs = workout.intervals.filter(({ kind }) => kind === "run");
+  const previews = scriptOf(workout).filter(({ phrase }) => phrase.startsWith("After the warm-up"));
+  expect(previews.map(({ sec }) => sec)).toEqual([20]);
+  const [, count, length, unit] = /(\w+) runs?\b.* (\d+) (second|minute)/.exec(previews[0].phrase);
+  expect(count === "one" ? 1 : Number(count)).toBe(runs.length);
+  expect(length * (unit === "minute" ? 60 : 1)).toBe(Math.max(...runs.map((run) => run.seconds)));
 });
+
+test.each([
+  ["w02d1", "6 runs of 90 seconds"],
+  ["w04d1", "4 runs, the longest 5 minutes"],
+  ["w07d2", "one run of 28 minutes"],
+])("%s holds %s", (id, runs) => expect(workoutsSaying(new RegExp(`, ${runs}$`))).toContain(id));
+
+test.each(PLAN.filter(({ isEvent }) => !isEvent))(
+  "the end of $id's last run says that the running is done, with praise, and so does the caption",
+  (workout) => {
+    const intervals = placeIntervals(workout);
+    const lastRun = intervals.findLast(({ kind }) => kind === "run");
+    expect(secondsOf(workout, /running is done. Great work/)).toEqual([lastRun.endSec]);
+    expect(intervalCaption(workout, intervals[lastRun.index + 1])).toBe("The running is done");
+  },
+);
 
 test.each([
   [/first non-stop run/, "w05d3"],
@@ -41,6 +56,7 @@ test("a runner who goes on past the 10K's 70 minutes is never contradicted", () 
   const event = workoutById(EVENT_ID);
   const coolDown = placeIntervals(event).at(-1);
   expect(secondsOf(event, /keep going/)).toEqual([coolDown.startSec - 60, coolDown.startSec]);
+  expect(secondsOf(event, /running is done/)).toEqual([]);
   expect(secondsOf(event, /cool-down/i)).toEqual([coolDown.startSec]);
   expect(intervalCaption(event, coolDown)).toBe("Not at 10 km? Keep going");
   // As after a Resume.

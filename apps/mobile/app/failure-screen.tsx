@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { ActivityIndicator, ScrollView, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
@@ -9,6 +9,8 @@ import { useAnnouncement } from "@/src/lib/use-announcement";
 import { useColors } from "@/src/theme/colors";
 
 const RETRYING = "Trying again…";
+/** A retry can fail within a frame, and would then look as if the tap had done nothing. */
+const ANSWER_MS = 600;
 
 interface FailureScreenProps {
   title: string;
@@ -20,9 +22,20 @@ interface FailureScreenProps {
 
 /** Stands in for the whole app, so it needs no navigator. */
 export function FailureScreen(props: FailureScreenProps): ReactElement {
-  const { title, hint, cause, onRetry, isRetrying } = props;
+  const { title, hint, cause, onRetry } = props;
   const colors = useColors();
-  useAnnouncement(isRetrying ? RETRYING : undefined);
+  const [isAnswering, setIsAnswering] = useState(false);
+  const isRetrying = isAnswering || props.isRetrying;
+  useAnnouncement(isRetrying ? RETRYING : title);
+
+  function answerAndRetry(): void {
+    setIsAnswering(true);
+    setTimeout(() => {
+      onRetry();
+      setIsAnswering(false);
+    }, ANSWER_MS);
+  }
+
   return (
     <SafeAreaView style={{ flex: 1, backgroundColor: colors.page }}>
       <ScrollView role="main" contentContainerClassName="grow justify-center p-4">
@@ -36,7 +49,7 @@ export function FailureScreen(props: FailureScreenProps): ReactElement {
               </AppText>
             </View>
           ) : (
-            <Button label="Try again" onPress={onRetry} />
+            <Button label="Try again" onPress={answerAndRetry} />
           )}
         </Card>
       </ScrollView>

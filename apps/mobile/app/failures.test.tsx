@@ -143,7 +143,7 @@ test("a screen that crashes is logged and offers Try again, and the workout goes
   // React reports the crash too.
   jest.spyOn(console, "error").mockImplementation((line) => /^\[couch/.test(line) && error(line));
   await openApp();
-  const crash = jest.spyOn(controls, "Controls").mockImplementation(fail);
+  const crash = jest.spyOn(controls, "PauseButton").mockImplementation(fail);
   await startNextWorkout();
   expect(screen.getByRole("heading", { name: "Something went wrong" })).toBeOnTheScreen();
   expect(phone.warnings).toEqual([expect.stringContaining("show a screen: No such thing")]);
@@ -152,5 +152,6 @@ test("a screen that crashes is logged and offers Try again, and the workout goes
   expect(tonesHeard()).toEqual(["300 run app"]);
   crash.mockRestore();
   await tap("Try again");
-  expect(screen.getByRole("timer")).toHaveTextContent("0:50");
+  await wait(SECOND);
+  expect(screen.getByRole("timer")).toHaveTextContent("0:49");
 });

@@ -15,6 +15,8 @@ const TOUR = [
   ["Back"],
   ["More options"],
   ["Settings", "menuitem"],
+  ["Privacy"],
+  ["Close"],
   ["Reset all progress"],
   ["Cancel"],
   ["Back"],

@@ -1,3 +1,4 @@
+import glyphs from "@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/MaterialIcons.json";
 import { expect, test } from "@playwright/test";
 
 import { ALL_IDS, completionsOf } from "../test/fixtures/completions";
@@ -175,4 +176,65 @@ test("with W12 selected, a reset of W1 by its chip shows W1", async ({ page }) =
   await control(page, "Reset").click();
   await expect(control(page, "Week 1", "heading")).toBeVisible();
   await expect(control(page, "Week 1, current", "tab")).toBeInViewport({ ratio: 1 });
+});
+
+test("on an ordinary phone, the count of runs is at least 28 px", async ({ page }) => {
+  await prepare(page, { session: sessionReaching(610, Date.now()) });
+  await page.goto("/");
+  const count = page.getByText("Run 3 of 8").filter({ visible: true });
+  expect(
+    await count.evaluate((text) => parseFloat(getComputedStyle(text).fontSize)),
+  ).toBeGreaterThanOrEqual(28);
+});
+
+for (const percent of [100, 200]) {
+  test(`in half of a split screen with ${percent}% text, the countdown and Pause are whole`, async ({
+    page,
+  }) => {
+    await page.setViewportSize({ width: 393, height: 280 });
+    await prepare(page, { session: sessionReaching(1510, Date.now()) });
+    await page.goto("/");
+    await enlargeText(page, percent);
+    for (const part of [
+      control(page, "Cool-down walk", "heading"),
+      page.getByRole("timer"),
+      control(page, "Pause"),
+    ]) {
+      await expectInFullView(part);
+    }
+  });
+}
+
+test("at 360×640 with 200% text and two banners, the totals are whole and apart from Skip", async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await prepare(page, { session: sessionReaching(1360, Date.now()) });
+  await page.goto("/");
+  await enlargeText(page, 200);
+  await page.evaluate(() => {
+    speechSynthesis.speak = (utterance) => utterance.dispatchEvent(new Event("error"));
+  });
+  await press(page, "Skip interval");
+  await page.getByText(/^The voice is missing/).waitFor();
+  const skip = await control(page, "Skip interval").boundingBox();
+  for (const total of [page.getByText(/^Elapsed/), page.getByText(/^Remaining/)]) {
+    await expectInFullView(total);
+    const { y, height } = await total.boundingBox();
+    expect(skip.y - (y + height)).toBeGreaterThanOrEqual(8);
+  }
+});
+
+test("at 320 px with 200% text, an arrow shows that Settings scrolls, and turns at its end", async ({
+  page,
+}) => {
+  const arrow = (name) => page.getByText(String.fromCodePoint(glyphs[name]));
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.goto("/");
+  await enlargeText(page, 200);
+  await openSettings(page);
+  await expectInFullView(arrow("expand-more"));
+  await page.mouse.move(160, 300);
+  await page.mouse.wheel(0, 10_000);
+  await expectInFullView(arrow("expand-less"));
 });

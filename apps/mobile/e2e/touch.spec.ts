@@ -118,11 +118,14 @@ test("lifting the finger from a long press does not press the Reset that has com
     await lift();
     await page.clock.runFor(1000);
   }
-  await holdForASecond(await middleOf(control(page, /^Day 1.*complete$/)));
+  // The dialog's Reset comes over Day 2.
+  await startNextWorkout(page);
+  for (const name of ["End", "Mark as complete", "Done"]) await press(page, name);
+  await holdForASecond(await middleOf(control(page, /^Day 2.*complete$/)));
   const underReset = await middleOf(control(page, "Reset"));
   await press(page, "Cancel");
   await holdForASecond(underReset);
-  await expect(control(page, "Reset Week 1 Day 1?", "dialog")).toBeVisible();
+  await expect(control(page, "Reset Week 1 Day 2?", "dialog")).toBeVisible();
 });
 
 test("a touch that begins too soon after a new screen presses nothing, however late it ends", async ({
@@ -145,3 +148,50 @@ test("a touch 400 ms after a new screen works, and Undo takes a Skip back", asyn
   await expect(control(page, "Undo")).toHaveCount(0);
   await expect(control(page, "Warm-up walk", "heading")).toBeVisible();
 });
+
+test.describe("at the end of the warm-up, the run is not skipped by", () => {
+  async function reachBoundary(page, afterMs) {
+    await startNextWorkout(page);
+    await page.clock.fastForward(299_000);
+    await page.clock.runFor(1000 + afterMs);
+    return middleOf(control(page, "Skip interval"));
+  }
+
+  async function expectRunUntilNextTap(page, place) {
+    await page.clock.runFor(1000);
+    await expect(control(page, "Run", "heading")).toBeVisible();
+    await page.touchscreen.tap(...place);
+    await expect(control(page, "Walk", "heading")).toBeVisible();
+  }
+
+  test("a double tap whose first half was ignored", async ({ page }) => {
+    const place = await reachBoundary(page, 200);
+    await page.touchscreen.tap(...place);
+    await page.clock.runFor(300);
+    await page.touchscreen.tap(...place);
+    await expectRunUntilNextTap(page, place);
+  });
+
+  test("a finger put down before it and lifted 430 ms after", async ({ page }) => {
+    const place = await reachBoundary(page, -10);
+    const lift = await touchDown(page, place);
+    await page.clock.runFor(440);
+    await lift();
+    await expectRunUntilNextTap(page, place);
+  });
+});
+
+for (const name of ["Week 2", "Week 1, current"]) {
+  test(`the half-hidden chip of ${name} slides into view when touched`, async ({ page }) => {
+    const chip = control(page, name, "tab");
+    await page.clock.runFor(1000);
+    const [x, y] = await middleOf(chip);
+    await page.mouse.move(200, y);
+    await page.mouse.wheel(x, 0);
+    await expect(chip).not.toBeInViewport({ ratio: 0.6 });
+    await page.clock.runFor(1000);
+    await page.touchscreen.tap(10, y);
+    await expect(chip).toBeInViewport({ ratio: 1 });
+    await expect(chip).toHaveAttribute("aria-selected", "true");
+  });
+}

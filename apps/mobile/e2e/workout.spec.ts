@@ -1,6 +1,6 @@
 import { expect, test } from "@playwright/test";
 
-import { completionsOf } from "../test/fixtures/completions";
+import { ALL_IDS, completionsOf } from "../test/fixtures/completions";
 import {
   control,
   heard,
@@ -12,8 +12,15 @@ import {
 } from "./browser";
 
 const MINUTE = 60_000;
+const DAY = 24 * 60 * MINUTE;
 const HOLD = { delay: 800 };
-const WARM_UP = ["walk", "Start walking", "Warm-up, 5 minutes", "Walk briskly"];
+const WARM_UP = [
+  "walk",
+  "Start walking",
+  "Warm-up, 5 minutes",
+  "Walk briskly",
+  "After the warm-up, 8 runs of 1 minute",
+];
 const FIRST_RUN = ["run", "Start running", "Run 1 of 8, 1 minute", "Go slow enough to talk"];
 const WEEK_ONE = { completions: completionsOf("w01d1", "w01d2", "w01d3") };
 
@@ -188,13 +195,61 @@ test("with the page hidden and every JS timer dead, the loop brings a boundary's
   await expect.poll(async () => (await heard(page)).slice(3)).toEqual(FIRST_RUN);
 });
 
-test("the banner leads to a true sentence, with no dead button, and the interval is a live region", async ({
-  page,
-}) => {
+test("the banner leads to a true sentence, with no dead button", async ({ page }) => {
   await open(page);
   await startNextWorkout(page);
-  await expect(control(page, "Warm-up walk", "heading")).toHaveAttribute("aria-live", "assertive");
   await control(page, /^Background cues are off/).click();
   await expect(page.getByText(/^A browser cannot schedule them/)).toBeVisible();
   await expect(control(page, "Open system settings")).toHaveCount(0);
+});
+
+for (const [voiceOn, liveness] of [
+  [true, "off"],
+  [false, "assertive"],
+]) {
+  test(`with voice ${voiceOn}, the interval's live region is ${liveness}`, async ({ page }) => {
+    await open(page, { settings: { voiceOn, soundOn: true } });
+    await startNextWorkout(page);
+    await expect(control(page, "Warm-up walk", "heading")).toHaveAttribute("aria-live", liveness);
+  });
+}
+
+test("at 360×640, a runner finishes week 6, repeats it, and comes back after a month", async ({
+  page,
+}) => {
+  async function run(day, percent) {
+    await control(page, /^Day 3/).evaluate((card) => card.scrollIntoView());
+    await press(page, `Continue: Week 6 · Day ${day}`);
+    await press(page, "Start");
+    await page.getByRole("timer").waitFor();
+    await page.clock.fastForward(2 * DAY);
+    await press(page, "Done");
+    const ring = page.getByRole("progressbar");
+    await expect(ring).toHaveText(percent);
+    for (const news of [ring, control(page, new RegExp(`^Day ${day}.*complete$`))]) {
+      await expect(news).toBeInViewport({ ratio: 1 });
+    }
+  }
+  await page.setViewportSize({ width: 360, height: 640 });
+  await openFrozen(page, { completions: completionsOf(...ALL_IDS.slice(0, 17)) });
+  await run(3, "50%");
+  await expect(control(page, "Continue: Week 7 · Day 1")).toBeVisible();
+
+  await expect(control(page, "Repeat Week 6")).toBeInViewport({ ratio: 1 });
+  await press(page, "Repeat Week 6");
+  await expect(control(page, "Reset all of Week 6?", "dialog")).toContainText(
+    "Continue will lead to Week 6 · Day 1.",
+  );
+  await press(page, "Reset");
+  await run(1, "44%");
+  await run(2, "47%");
+  await run(3, "50%");
+  await expect(page.getByText(/^Welcome back/)).toHaveCount(0);
+
+  await setHidden(page, true);
+  await page.clock.setSystemTime((await page.evaluate(() => Date.now())) + 30 * DAY);
+  await setHidden(page, false);
+  await expect(
+    page.getByText("Welcome back. After a break, ease in with Week 4."),
+  ).toBeInViewport();
 });

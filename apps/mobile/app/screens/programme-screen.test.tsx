@@ -12,6 +12,7 @@ import {
   MENU_ITEM,
   onPhone,
   openApp,
+  openSettings,
   pocketFor,
   scrollerOf,
   skipToTheEnd,
@@ -22,6 +23,7 @@ import {
   wait,
 } from "@/test/runner";
 
+const SIX_WEEKS = ALL_IDS.slice(0, 18);
 const button = (name) => screen.getByRole("button", { name });
 
 test("browsing weeks leaves the position alone, and after W3D1 Continue offers W3D2", async () => {
@@ -43,9 +45,9 @@ test("the 10K shows its target, and completes the programme with the true count"
   expect(screen.getByText(/keep going at your own pace/)).toBeOnTheScreen();
   await tap("Start");
   await skipToTheEnd();
-  expect(screen.getByText(/^That was your 10K/)).toBeOnTheScreen();
+  expect(screen.getByText(/If you are short of 10 km, finish at your own pace/)).toBeOnTheScreen();
   expect(screen.getByText("33 of 36 workouts done")).toBeOnTheScreen();
-  expect(screen.queryByText(/keep going/)).toBeNull();
+  expect(screen.queryByText(/was your 10K/)).toBeNull();
   await tap("Done");
   expect(screen.getByRole("heading", { name: "Programme complete" })).toBeOnTheScreen();
   expect(screen.getByText(/^33 of 36/)).toBeOnTheScreen();
@@ -78,13 +80,13 @@ test("a screen reader resets a day through its action, which leaves a live worko
   expect(button(/^Return to workout, Week 1 · Day 2/)).toBeOnTheScreen();
 });
 
-test("a fresh Programme gives the weekly rhythm, and no hint about repeating or resetting", async () => {
+test("a fresh Programme gives the weekly rhythm, and no hint about resetting", async () => {
   await openApp();
   expect(screen.getByText(/^Three runs a week, with a rest day/)).toBeOnTheScreen();
-  expect(screen.queryByText(/^Long-press|Repeating/)).toBeNull();
+  expect(screen.queryByText(/^Long-press|Welcome back/)).toBeNull();
 });
 
-test("a completed card says when, if that is known, and brings the hints about repeating and resetting", async () => {
+test("a completed card says when, if that is known, and brings its week the hint about resetting", async () => {
   const { w01d1, w01d2 } = completionsOf("w01d1", "w01d2");
   const completedAt = new Date(2027, 0, 2, 23, 59).toISOString();
   phone.storage.seed({
@@ -93,8 +95,78 @@ test("a completed card says when, if that is known, and brings the hints about r
   await openApp();
   expect(button(/^Day 1.*, Done Sat 2 Jan, complete$/)).toHaveTextContent(/Done Sat 2 Jan/);
   expect(button(/^Day 2.*, Done, complete$/)).toBeOnTheScreen();
-  expect(screen.getByText(/Repeating a week is normal/)).toBeOnTheScreen();
   expect(screen.getByText(/^Long-press/)).toBeOnTheScreen();
+  expect(screen.queryByText(/Repeat/)).toBeNull();
+  await tap("Week 2", TAB);
+  expect(screen.queryByText(/^Long-press|Repeat/)).toBeNull();
+});
+
+test.each([
+  ["nothing", "Week 6 · Day 1"],
+  ["w02d2", "Week 2 · Day 2"],
+])(
+  "with %s left out, Repeat Week 6 says that Continue will lead to %s, and stays on show",
+  async (leftOut, next) => {
+    phone.storage.seed({ completions: completionsOf(...SIX_WEEKS.filter((id) => id !== leftOut)) });
+    await openApp();
+    await tap("Week 6, complete", TAB);
+    await tap("Repeat Week 6");
+    expect(screen.getByRole("heading", { name: "Reset all of Week 6?" })).toBeOnTheScreen();
+    expect(
+      screen.getByText(`Its checkmarks are removed. Continue will lead to ${next}.`),
+    ).toBeOnTheScreen();
+    await tap("Reset");
+    expect(screen.getByRole("heading", { name: "Week 6" })).toBeOnTheScreen();
+    expect(screen.getByText("0% complete")).toBeOnTheScreen();
+    expect(button(`Continue: ${next}`)).toBeOnTheScreen();
+  },
+);
+
+test("the dialogs for a day and for everything say where Continue will lead", async () => {
+  phone.storage.seed({ completions: completionsOf(...SIX_WEEKS) });
+  await openApp();
+  await tap("Week 6, complete", TAB);
+  await longPress(/^Day 2/);
+  expect(screen.getByText(/Continue will lead to Week 6 · Day 2\.$/)).toBeOnTheScreen();
+  await tap("Cancel");
+  await openSettings();
+  await tap("Reset all progress");
+  expect(screen.getByText(/Continue will lead to Week 1 · Day 1\.$/)).toBeOnTheScreen();
+});
+
+test("a complete programme with a day left out stays complete after a repeat", async () => {
+  phone.storage.seed({ completions: completionsOf(...ALL_IDS.filter((id) => id !== "w02d2")) });
+  await openApp();
+  await tap("Week 9, complete", TAB);
+  await tap(/^Day 1/);
+  await tap("Start");
+  await markComplete();
+  await tap("Done");
+  expect(screen.getByRole("heading", { name: "Programme complete" })).toBeOnTheScreen();
+  expect(button("Repeat the 10K")).toBeOnTheScreen();
+});
+
+test("after 14 days away, an app that was never closed welcomes the runner back, until a workout", async () => {
+  const welcome = () => screen.queryByText("Welcome back. After a break, ease in with Week 5.");
+  async function stayAway(ms) {
+    await onPhone(phone.lock);
+    phone.moveClock(ms);
+    await onPhone(phone.unlock);
+  }
+  async function doNextWorkout() {
+    await startNextWorkout();
+    await markComplete();
+    await tap("Done");
+  }
+  phone.storage.seed({ completions: completionsOf(...SIX_WEEKS.slice(0, -1)) });
+  await openApp();
+  await doNextWorkout();
+  await stayAway(14 * 24 * 60 * MINUTE - MINUTE);
+  expect(welcome()).toBeNull();
+  await stayAway(MINUTE);
+  expect(welcome()).toBeOnTheScreen();
+  await doNextWorkout();
+  expect(screen.queryByText(/^Welcome back/)).toBeNull();
 });
 
 test("the live card cannot scroll away, and counts the interval down, in its name too", async () => {
@@ -167,7 +239,7 @@ test("a failed save shows its toast over the summary, and the Programme says so 
   await tap("Done");
   await wait(MINUTE);
   expect(screen.queryByRole("alert")).toBeNull();
-  expect(screen.getByText(/not saved yet/)).toBeOnTheScreen();
+  expect(screen.getByText(/not saved yet. Keep the app open until/)).toBeOnTheScreen();
   phone.storage.recover();
   await wait(15 * SECOND);
   expect(screen.queryByText(/not saved yet/)).toBeNull();
@@ -209,6 +281,7 @@ test.each([
   expect(phone.storage.writes).toEqual([]);
   phone.storage.recover();
   await tap("Try again");
+  await wait(SECOND);
   expect(button("Continue: Week 1 · Day 2")).toBeOnTheScreen();
 });
 
@@ -221,4 +294,17 @@ test("while a read hangs again, the screen says that it is trying", async () => 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith("Trying again…");
   await wait(2 * SECOND);
   expect(button("Try again")).toBeOnTheScreen();
+});
+
+test("a read that fails again at once still answers the tap", async () => {
+  phone.storage.faultOf = () => "throws";
+  await openApp();
+  await tap("Try again");
+  await wait(500);
+  expect(screen.getByRole("alert")).toHaveTextContent("Trying again…");
+  await wait(500);
+  expect(button("Try again")).toBeOnTheScreen();
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    "Couldn't read your progress",
+  );
 });

@@ -13,6 +13,8 @@ import { LiveWorkoutCard } from "@/src/features/programme/components/live-workou
 import { Overview } from "@/src/features/programme/components/overview";
 import { WeekChips } from "@/src/features/programme/components/week-chips";
 import { WeekDays } from "@/src/features/programme/components/week-days";
+import { useIsShortScreen } from "@/src/features/programme/use-is-short-screen";
+import { useScrollToProgress } from "@/src/features/programme/use-scroll-to-progress";
 import { useTrainerState } from "@/src/store/trainer-context";
 
 import type { ScreenProps } from "../routes";
@@ -23,6 +25,8 @@ export function ProgrammeScreen({ navigation, route }: ScreenProps<"Programme">)
     isProgrammeComplete(state.progress, state.completions),
   );
   const show = useOverlay();
+  const scroller = useScrollToProgress();
+  const isShort = useIsShortScreen();
   const { week } = route.params;
 
   const open = ({ id }: PlanWorkout): void =>
@@ -36,6 +40,7 @@ export function ProgrammeScreen({ navigation, route }: ScreenProps<"Programme">)
 
   return (
     <Screen
+      scrollRef={scroller}
       appBar={<AppBar title="Couch 10K" onMore={openMenu} />}
       header={
         <>
@@ -56,7 +61,7 @@ export function ProgrammeScreen({ navigation, route }: ScreenProps<"Programme">)
         </>
       }
     >
-      <View className="gap-4 py-4">
+      <View className={isShort ? "gap-2 py-2" : "gap-4 py-4"}>
         <Overview />
         <WeekChips selectedWeek={week} onSelect={(next) => navigation.setParams({ week: next })} />
         <WeekDays week={week} onOpen={open} />

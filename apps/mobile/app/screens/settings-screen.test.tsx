@@ -1,6 +1,9 @@
+import { readFileSync } from "node:fs";
+
 import { screen } from "@testing-library/react-native";
 
 import { version } from "@/package.json";
+import { PRIVACY_POLICY } from "@/src/features/settings/privacy-policy";
 import { MINUTE } from "@/test/launch";
 import { phone } from "@/test/phone/phone";
 import {
@@ -86,4 +89,37 @@ test("a store page that cannot be opened is told of, and logged", async () => {
   await tap("Get the ad-free edition");
   expect(screen.getByRole("alert")).toHaveTextContent("Couldn't open the store page");
   expect(phone.warnings).toEqual([expect.stringMatching(/store page: openBrowserAsync failed$/)]);
+});
+
+test.each(["Get the ad-free edition", "Open system settings"])(
+  "a double tap on %s opens one page",
+  async (name) => {
+    await openApp();
+    await openSettings();
+    await tap(name);
+    await wait(200);
+    await tap(name);
+    expect(phone.pagesOpened).toHaveLength(1);
+    await wait(400);
+    await tap(name);
+    expect(phone.pagesOpened).toHaveLength(2);
+  },
+);
+
+test("Privacy shows the policy, backups included, word for word as docs/privacy.md has it", async () => {
+  await openApp();
+  await openSettings();
+  await tap("Privacy");
+  const { title, summary, topics } = PRIVACY_POLICY;
+  expect(screen.getByRole("heading", { name: "Backups" })).toBeOnTheScreen();
+  for (const shown of [title, summary, ...topics.flatMap(({ name, text }) => [name, text])]) {
+    expect(screen.getByText(shown)).toBeOnTheScreen();
+  }
+
+  const page = readFileSync(require.resolve("../../../../docs/privacy.md"), "utf8");
+  const points = topics.map(({ name, text }) => `- **${name}.** ${text}`);
+  expect(page.replace(/\s+/g, " ").trim()).toBe([`# ${title}`, summary, ...points].join(" "));
+
+  await tap("Close");
+  expect(screen.queryByText(summary)).toBeNull();
 });

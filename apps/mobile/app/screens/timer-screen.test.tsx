@@ -8,6 +8,7 @@ import { IS_ANDROID } from "@/test/phone/system";
 import {
   closeApp,
   escapeFrom,
+  markComplete,
   onPhone,
   openApp,
   pocketFor,
@@ -48,11 +49,52 @@ test("a second tap on Skip or Pause within 400 ms is ignored", async () => {
   await tap("Skip interval");
   await tap("Resume");
   expect([heading("Run"), screen.queryByText("Paused")]).not.toContain(null);
-  await wait(1);
+  await wait(400);
   await tap("Skip interval");
   await tap("Resume");
   expect(heading("Walk")).toBeOnTheScreen();
   expect(screen.queryByText("Paused")).toBeNull();
+});
+
+describe("at the end of the warm-up, the run is not skipped by", () => {
+  const touchDown = () =>
+    onPhone(() => fireEvent(screen.getByRole("button", { name: "Skip interval" }), "pressIn"));
+
+  test.each([
+    ["a double tap whose first half was ignored", 200, () => tap("Skip interval"), 300],
+    ["a finger that came down before it", -100, touchDown, 530],
+    ["one that came down just after it", 300, touchDown, 2000],
+  ])("%s", async (_, afterMs, begin, thenMs) => {
+    await runFor(SECOND);
+    await pocketFor(5 * MINUTE - SECOND + afterMs);
+    await begin();
+    await wait(thenMs);
+    await tap("Skip interval");
+    expect(heading("Run")).toBeOnTheScreen();
+    await wait(400);
+    await tap("Skip interval");
+    expect(heading("Walk")).toBeOnTheScreen();
+  });
+});
+
+test("the screen is kept awake in a pause, and not under the summary", async () => {
+  await runFor(SECOND);
+  await tap("Pause");
+  expect(phone.keepAwakeCount).toBe(1);
+  await markComplete();
+  expect([heading("Workout complete"), phone.keepAwakeCount]).toEqual([expect.anything(), 0]);
+});
+
+test("in half of a split screen, Pause cannot scroll away and the rest can be reached", async () => {
+  setScreen({ width: 393, height: 280, fontScale: 1 });
+  await runFor(0);
+  const scrolls = (name) => scrollerOf(screen.getByRole("button", { name })) !== null;
+  expect(["Pause", "Skip interval", "Reset", "End"].map(scrolls)).toEqual([
+    false,
+    true,
+    true,
+    true,
+  ]);
 });
 
 test("Reset asks first, then waits at zero with no notification pending", async () => {
@@ -178,16 +220,26 @@ test("the banner shows while scheduling fails or permission is gone, and the wor
   expect([banner(), phone.notifications.pending.size]).toEqual([null, 18]);
 });
 
-test("a screen reader hears each change of interval and no ticks", async () => {
-  AccessibilityInfo.announceForAccessibility.mockClear();
-  await runFor(15 * SECOND);
-  await pocketFor(4.5 * MINUTE);
-  await wait(30 * SECOND);
-  expect(AccessibilityInfo.announceForAccessibility.mock.calls.flat()).toEqual([
-    "Warm-up walk 5:00",
-    "Run 1:00",
-  ]);
-});
+test.each([
+  ["off", false, false, ["Warm-up walk 5:00", "Run 1:00", "Walk 1:30"]],
+  ["missing", true, true, ["Run 1:00", "Walk 1:30"]],
+  ["on", true, false, ["Walk 1:30"]],
+])(
+  "with the voice %s, a screen reader says each interval that the app does not",
+  async (_, voiceOn, isDead, said) => {
+    AccessibilityInfo.announceForAccessibility.mockClear();
+    phone.storage.seed({ settings: { voiceOn, soundOn: true } });
+    phone.speech.isDead = isDead;
+    await runFor(15 * SECOND);
+    await pocketFor(4.5 * MINUTE);
+    await wait(30 * SECOND);
+    for (const name of ["Pause", "Skip interval", "Resume"]) {
+      await tap(name);
+      await wait(SECOND);
+    }
+    expect(AccessibilityInfo.announceForAccessibility.mock.calls.flat()).toEqual(said);
+  },
+);
 
 test("the Timer counts the runs, and the current segment is in full colour from its start", async () => {
   await runFor(SECOND);

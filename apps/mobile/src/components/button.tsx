@@ -24,6 +24,7 @@ const SIZES = {
 export interface ButtonProps {
   label: string;
   onPress: () => void;
+  onPressIn?: () => void;
   kind?: keyof typeof KINDS;
   size?: keyof typeof SIZES;
   icon?: IconName;
@@ -39,6 +40,7 @@ export function Button(props: ButtonProps): ReactElement {
     <Touchable
       label={label}
       onPress={onPress}
+      onPressIn={props.onPressIn}
       disabled={disabled}
       className={[
         "max-w-full flex-row items-center justify-center gap-2 rounded-[40px] py-2",

@@ -1,3 +1,4 @@
+import { bindNumbers } from "@couch-10k/plan";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
@@ -53,7 +54,7 @@ function Dialog({ title, hint, answers, mustType }: Question): ReactElement {
     >
       <View className="gap-3 px-6 pt-6">
         <AppText role="heading" variant="title">
-          {title}
+          {bindNumbers(title)}
         </AppText>
         <AppText color="muted">{hint}</AppText>
       </View>

@@ -2,6 +2,7 @@ import { createContext, type ReactElement, type ReactNode, useContext } from "re
 import { KeyboardAvoidingView, Pressable, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { MarkedScrollView } from "./marked-scroll-view";
 import { Toast, ToastContext } from "./toast";
 
 /** A dialog, menu or sheet, with the name that a screen reader gives it. */
@@ -30,14 +31,23 @@ interface PanelProps {
   children: ReactNode;
   /** Stays in view while the rest scrolls. */
   footer?: ReactNode;
+  /** An arrow then shows that there is more. */
+  isLong?: boolean;
 }
 
 /** The surface of an overlay. It keeps clear of the system bars and the keyboard, and scrolls. */
-export function Panel({ place, onPressOutside, children, footer }: PanelProps): ReactElement {
+export function Panel({
+  place,
+  onPressOutside,
+  children,
+  footer,
+  isLong,
+}: PanelProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   const message = useContext(ToastContext);
   const { frame, panel } = PLACES[place];
   const isSheet = place === "bottom";
+  const Scroller = isLong ? MarkedScrollView : ScrollView;
   const toast = message && <Toast message={message} />;
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
@@ -57,14 +67,14 @@ export function Panel({ place, onPressOutside, children, footer }: PanelProps): 
             className={`max-w-[480px] shrink bg-raised ${panel}`}
             style={{ paddingBottom: isSheet ? bottom : 0 }}
           >
-            <ScrollView
+            <Scroller
               tabIndex={footer ? 0 : undefined}
               keyboardShouldPersistTaps="handled"
               // It grows by default, and Yoga would stretch the panel with it.
               style={{ flexGrow: 0 }}
             >
               {children}
-            </ScrollView>
+            </Scroller>
             {footer}
           </View>
         </View>

@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement, ReactNode, Ref } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { MarkedScrollView } from "./marked-scroll-view";
 import { ScreenToast } from "./toast";
 
 interface ScreenProps {
@@ -11,9 +12,14 @@ interface ScreenProps {
   children: ReactNode;
   /** Stays within the thumb's reach while the rest scrolls. */
   footer?: ReactNode;
+  /** An arrow then shows that there is more. */
+  isLong?: boolean;
+  scrollRef?: Ref<ScrollView>;
 }
 
-export function Screen({ appBar, header, children, footer }: ScreenProps): ReactElement {
+export function Screen(props: ScreenProps): ReactElement {
+  const { appBar, header, children, footer, isLong, scrollRef } = props;
+  const Scroller = isLong ? MarkedScrollView : ScrollView;
   return (
     <View
       role="main"
@@ -22,9 +28,9 @@ export function Screen({ appBar, header, children, footer }: ScreenProps): React
     >
       {appBar}
       {header}
-      <ScrollView tabIndex={0} contentContainerClassName="grow">
+      <Scroller ref={scrollRef} tabIndex={0} contentContainerClassName="grow">
         {children}
-      </ScrollView>
+      </Scroller>
       <ScreenToast />
       {footer}
     </View>

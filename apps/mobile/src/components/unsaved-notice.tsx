@@ -12,7 +12,7 @@ export function UnsavedNotice(): ReactElement | null {
     <CompactText>
       <Notice
         icon="sync-problem"
-        text="Your changes are not saved yet. Freeing some storage may help."
+        text="Your changes are not saved yet. Keep the app open until this notice goes. Freeing storage may help."
       />
     </CompactText>
   );

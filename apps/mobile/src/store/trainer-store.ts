@@ -5,7 +5,7 @@ import createEmitter, { type Emitter } from "mitt";
 import { createStore, type StoreApi } from "zustand";
 
 import type { Clock } from "@/src/lib/clock";
-import { TOUCH_GUARD_MS } from "@/src/lib/touch";
+import { createDoubleTapGuard, TOUCH_GUARD_MS } from "@/src/lib/touch";
 
 import type { MoveKind, TrainerEvents } from "./events";
 import { repairedAfterKill, withoutWorkouts } from "./progress-changes";
@@ -27,7 +27,8 @@ export interface Actions {
   start(workoutId: string): void;
   pause(): void;
   resume(): void;
-  skip(): void;
+  /** It acts on the interval that was showing when the finger came down, `heldMs` ago. */
+  skip(heldMs?: number): void;
   undoSkip(): void;
   resetTimer(): void;
   markComplete(): void;
@@ -56,18 +57,26 @@ export function createTrainerStore(clock: Clock): TrainerStore {
   const events = createEmitter<TrainerEvents>();
   const { getState, setState } = state;
   const { catchUp, makeMove, transform } = createTimekeeper(state, events, clock);
-  const lastTapAt = { pause: -Infinity, skip: -Infinity, undo: -Infinity };
+  const isSecondTapOn = {
+    pause: createDoubleTapGuard(),
+    skip: createDoubleTapGuard(),
+    undo: createDoubleTapGuard(),
+  };
 
   const apply = (kind: MoveKind, transition: Transition): void =>
     transform(kind, catchUp(), transition);
 
   /** Applies the transition unless this is the second half of a double tap. */
-  function tap(button: keyof typeof lastTapAt, kind: MoveKind, transition: Transition): void {
-    if (clock.monotonic() - lastTapAt[button] < TOUCH_GUARD_MS) return;
-    apply(kind, (session, now) => {
-      const next = transition(session, now);
-      if (next !== session) lastTapAt[button] = clock.monotonic();
-      return next;
+  function tap(button: "pause" | "undo", kind: MoveKind, transition: Transition): void {
+    if (!isSecondTapOn[button](clock.monotonic())) apply(kind, transition);
+  }
+
+  function skip(heldMs = 0): void {
+    if (isSecondTapOn.skip(clock.monotonic(), heldMs)) return;
+    apply("skip", (session, now) => {
+      // Then it was aimed at the interval that has since ended by itself.
+      const isTooLate = timer.sinceBoundaryMs(session, now) - heldMs < TOUCH_GUARD_MS;
+      return isTooLate ? session : timer.skip(session, now);
     });
   }
 
@@ -114,12 +123,7 @@ export function createTrainerStore(clock: Clock): TrainerStore {
     },
     pause: () => tap("pause", "pause", timer.pause),
     resume: () => tap("pause", "resume", timer.resume),
-    skip: () =>
-      tap("skip", "skip", (session, now) => {
-        // Then it was aimed at the interval that has just ended by itself.
-        const isTooLate = timer.sinceBoundaryMs(session, now) < TOUCH_GUARD_MS;
-        return isTooLate ? session : timer.skip(session, now);
-      }),
+    skip,
     undoSkip: () =>
       tap("undo", "undo", (session) => {
         const last = getState().undoableSkips.at(-1);

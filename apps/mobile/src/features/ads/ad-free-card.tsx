@@ -4,21 +4,23 @@ import { Platform } from "react-native";
 
 import { Button } from "@/src/components/button";
 import { Card } from "@/src/components/card";
-import { useFailureToast } from "@/src/store/use-failure-toast";
+import { useOpener } from "@/src/store/use-opener";
 
 import { currentEdition } from "./edition";
 
+function StoreButton({ link }: { link: string }): ReactElement {
+  const open = useOpener("the store page", () => openBrowserAsync(link));
+  return <Button label="Get the ad-free edition" kind="tonal" onPress={open} />;
+}
+
 export function AdFreeCard(): ReactElement | null {
-  const showFailure = useFailureToast();
   const edition = currentEdition();
   if (edition.name === "paid") return null;
 
   const link = edition.adFreeStoreLinks[Platform.OS === "ios" ? "ios" : "android"];
-  const openStore = (): void =>
-    void openBrowserAsync(link).catch(showFailure("open the store page"));
   return (
     <Card title="Ad-free edition" hint="A separate, paid app. Progress does not carry over to it.">
-      <Button label="Get the ad-free edition" kind="tonal" onPress={openStore} />
+      <StoreButton link={link} />
     </Card>
   );
 }

@@ -8,7 +8,6 @@ import {
   tonesHeard,
 } from "@/test/launch";
 import { phone } from "@/test/phone/phone";
-import { IS_ANDROID } from "@/test/phone/system";
 
 const THE_END = 31 * MINUTE;
 

@@ -1,5 +1,11 @@
 import type * as v from "@badrap/valita";
-import { type Completions, positionAfter, type Progress, workoutById } from "@couch-10k/plan";
+import {
+  type Completions,
+  latestCompletion,
+  positionAfter,
+  type Progress,
+  workoutById,
+} from "@couch-10k/plan";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import type { Edge, Outcome } from "@/src/lib/edge";
@@ -21,9 +27,7 @@ async function readTexts(): Promise<StoredTexts> {
 }
 
 function positionAfterLatest(completions: Completions): Progress {
-  const [latest] = Object.values(completions).sort((a, b) =>
-    (b.completedAt ?? "").localeCompare(a.completedAt ?? ""),
-  );
+  const latest = latestCompletion(completions);
   return latest ? positionAfter(workoutById(latest.workoutId), completions) : FIRST_LAUNCH.progress;
 }
 

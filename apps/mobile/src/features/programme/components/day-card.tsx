@@ -13,21 +13,24 @@ import { AppText } from "@/src/components/app-text";
 import { Icon } from "@/src/components/icon";
 import { LongPressable } from "@/src/components/long-pressable";
 import { SegmentedBar } from "@/src/components/segmented-bar";
+import { liveWorkoutId } from "@/src/store/state";
 import { useTrainerState } from "@/src/store/trainer-context";
 
+import { useIsShortScreen } from "../use-is-short-screen";
 import { useResetAction } from "../use-reset-action";
 
 interface DayCardProps {
   workout: PlanWorkout;
-  isUnderWay: boolean;
   onOpen: (workout: PlanWorkout) => void;
 }
 
 export const DayCard = memo(function DayCard(props: DayCardProps): ReactElement {
-  const { workout, isUnderWay, onOpen } = props;
+  const { workout, onOpen } = props;
+  const isUnderWay = useTrainerState((state) => liveWorkoutId(state) === workout.id);
   const completion = useTrainerState((state) => state.completions[workout.id]);
   const isNext = useTrainerState((state) => workoutAt(state.progress) === workout) && !completion;
   const reset = useResetAction([workout], `Reset Week ${workout.week} Day ${workout.day}`);
+  const spacing = useIsShortScreen() ? "gap-0.5 py-2" : "gap-3 py-4";
   const title = `Day ${workout.day}${workout.isEvent ? ` · ${EVENT_NAME}` : ""}`;
   const durations = describeDurations(workout);
   const statusAtRest = completion ? describeCompletion(completion) : isNext && "Up next";
@@ -37,7 +40,7 @@ export const DayCard = memo(function DayCard(props: DayCardProps): ReactElement 
       label={[title, durations, status, completion && "complete"].filter(Boolean).join(", ")}
       onPress={() => onOpen(workout)}
       longPressAction={completion ? reset : null}
-      className={`gap-3 rounded-2xl border bg-card p-4 ${isNext ? "border-primary" : "border-line"}`}
+      className={`rounded-2xl border bg-card px-4 ${spacing} ${isNext ? "border-primary" : "border-line"}`}
     >
       <View className="flex-row items-center gap-2">
         <View className="flex-1 gap-0.5">

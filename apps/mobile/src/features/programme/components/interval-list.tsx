@@ -7,21 +7,17 @@ import {
   paceOf,
   type PlanWorkout,
 } from "@couch-10k/plan";
-import { type ReactElement, useDeferredValue } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { AppText } from "@/src/components/app-text";
 import { useColors } from "@/src/theme/colors";
 
-const ROWS_IN_VIEW = 11;
-
 export function IntervalList({ workout }: { workout: PlanWorkout }): ReactElement {
   const colors = useColors();
-  // The rows below the fold come a moment later, so that the screen opens sooner.
-  const rowCount = useDeferredValue(workout.intervals.length, ROWS_IN_VIEW);
   return (
     <View role="list" className="rounded-2xl border border-line bg-card">
-      {workout.intervals.slice(0, rowCount).map((interval, index) => {
+      {workout.intervals.map((interval, index) => {
         const target = isEventRun(workout, interval)
           ? `Target distance ${EVENT_DISTANCE_KM} km`
           : "";

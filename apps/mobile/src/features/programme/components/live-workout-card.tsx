@@ -7,10 +7,9 @@ import { View } from "react-native";
 import { AppText, CompactText } from "@/src/components/app-text";
 import { Icon } from "@/src/components/icon";
 import { Touchable } from "@/src/components/touchable";
+import { liveWorkoutId } from "@/src/store/state";
 import { useActions, useTrainerState } from "@/src/store/trainer-context";
 import { useCurrentInterval } from "@/src/store/use-current-interval";
-
-import { useLiveWorkoutId } from "../use-live-workout-id";
 
 function LiveCard({ workout }: { workout: PlanWorkout }): ReactElement {
   const { openTimer } = useActions();
@@ -47,7 +46,7 @@ function LiveCard({ workout }: { workout: PlanWorkout }): ReactElement {
 }
 
 export function LiveWorkoutCard(): ReactElement | null {
-  const liveId = useLiveWorkoutId();
+  const liveId = useTrainerState(liveWorkoutId);
   if (!liveId) return null;
   return (
     <CompactText>

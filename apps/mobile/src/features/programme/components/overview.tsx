@@ -5,6 +5,8 @@ import {
   PLAN,
   SCHEDULE_ADVICE,
   WEEKS,
+  weekToComeBackTo,
+  welcomeBackTo,
 } from "@couch-10k/plan";
 import type { ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
@@ -20,6 +22,9 @@ const WIDEST_WORD = 144;
 export function Overview(): ReactElement {
   const completions = useTrainerState((state) => state.completions);
   const progress = useTrainerState((state) => state.progress);
+  const easierWeek = useTrainerState(({ session, completions: done }) =>
+    session ? null : weekToComeBackTo(done, Date.now()),
+  );
   // A phone's `rem` does not follow the text size, and a browser's `fontScale` does not.
   const { fontScale } = useWindowDimensions();
   return (
@@ -37,7 +42,9 @@ export function Overview(): ReactElement {
         <AppText variant="hint" color="ink">
           {describeCount(completions)}
         </AppText>
-        <AppText variant="hint">{SCHEDULE_ADVICE}</AppText>
+        <AppText variant="hint" color={easierWeek ? "done" : "muted"}>
+          {easierWeek ? welcomeBackTo(easierWeek) : SCHEDULE_ADVICE}
+        </AppText>
       </View>
     </View>
   );

@@ -1,5 +1,5 @@
 import { percentComplete, WEEKS, workoutsOfWeek } from "@couch-10k/plan";
-import { type ReactElement, type ReactNode, useEffect, useRef, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/src/components/app-text";
@@ -8,7 +8,8 @@ import { LongPressable } from "@/src/components/long-pressable";
 import { TouchShield } from "@/src/components/touch-shield";
 import { useTrainerState } from "@/src/store/trainer-context";
 
-import { useResetAction } from "../use-reset-action";
+import { useWeekReset } from "../use-reset-action";
+import { useSlidingRow } from "../use-sliding-row";
 
 const MARGIN = 16;
 const GAP = 8;
@@ -33,7 +34,7 @@ function WeekChip(props: WeekChipsProps & { week: number; minWidth: number }): R
   const isComplete = useTrainerState(
     (state) => percentComplete(workouts, state.completions) === 100,
   );
-  const reset = useResetAction(workouts, `Reset all of Week ${week}`);
+  const reset = useWeekReset(week);
   const isSelected = week === selectedWeek;
   return (
     <LongPressable
@@ -57,37 +58,24 @@ function WeekChip(props: WeekChipsProps & { week: number; minWidth: number }): R
   );
 }
 
-/** Apart from the chips, so that measuring their row does not render them again. */
-function ChipScroller({ week, children }: { week: number; children: ReactNode }): ReactElement {
-  const scroller = useRef<ScrollView>(null);
-  const { width } = useWindowDimensions();
-  const [rowWidth, setRowWidth] = useState(0);
-  // The chips are near enough equal for this to bring the selected one to the middle.
-  const middle = (rowWidth * (week - 0.5)) / WEEKS.length;
-  const offset = Math.max(Math.min(middle - width / 2, rowWidth - width), 0);
+export function WeekChips({ selectedWeek, onSelect }: WeekChipsProps): ReactElement {
+  const minWidth = chipWidthFor(useWindowDimensions().width);
+  const { scrollProps, slideTo } = useSlidingRow(selectedWeek);
+  const [slideCount, setSlideCount] = useState(0);
 
-  useEffect(() => {
-    scroller.current?.scrollTo({ x: offset });
-  }, [offset]);
+  function pick(week: number): void {
+    const doesRowMove = slideTo(week);
+    if (doesRowMove) setSlideCount(slideCount + 1);
+    onSelect(week);
+  }
 
   return (
     <ScrollView
-      ref={scroller}
+      {...scrollProps}
       horizontal
       showsHorizontalScrollIndicator={false}
-      onContentSizeChange={setRowWidth}
       className="grow-0"
     >
-      {children}
-      <TouchShield key={offset} />
-    </ScrollView>
-  );
-}
-
-export function WeekChips(props: WeekChipsProps): ReactElement {
-  const minWidth = chipWidthFor(useWindowDimensions().width);
-  return (
-    <ChipScroller week={props.selectedWeek}>
       <View
         role="tablist"
         aria-label="Weeks"
@@ -95,9 +83,16 @@ export function WeekChips(props: WeekChipsProps): ReactElement {
         style={{ gap: GAP, paddingHorizontal: MARGIN }}
       >
         {WEEKS.map((week) => (
-          <WeekChip key={week} week={week} minWidth={minWidth} {...props} />
+          <WeekChip
+            key={week}
+            week={week}
+            minWidth={minWidth}
+            selectedWeek={selectedWeek}
+            onSelect={pick}
+          />
         ))}
       </View>
-    </ChipScroller>
+      <TouchShield key={slideCount} />
+    </ScrollView>
   );
 }

@@ -1,12 +1,13 @@
-import { percentComplete, type PlanWorkout, REPEAT_ADVICE, workoutsOfWeek } from "@couch-10k/plan";
+import { percentComplete, type PlanWorkout, workoutsOfWeek } from "@couch-10k/plan";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { AppText } from "@/src/components/app-text";
+import { Button } from "@/src/components/button";
 import { TouchShield } from "@/src/components/touch-shield";
 import { useTrainerState } from "@/src/store/trainer-context";
 
-import { useLiveWorkoutId } from "../use-live-workout-id";
+import { useWeekReset } from "../use-reset-action";
 import { DayCard } from "./day-card";
 
 interface WeekDaysProps {
@@ -17,32 +18,26 @@ interface WeekDaysProps {
 export function WeekDays({ week, onOpen }: WeekDaysProps): ReactElement {
   const workouts = workoutsOfWeek(week);
   const percent = useTrainerState((state) => percentComplete(workouts, state.completions));
-  const liveId = useLiveWorkoutId();
-  const isAnyDone = useTrainerState((state) => Object.keys(state.completions).length > 0);
+  const reset = useWeekReset(week);
   return (
     <View className="gap-2 px-4">
-      <View className="flex-row flex-wrap items-baseline justify-between gap-x-4">
-        <AppText role="heading" variant="title">
-          Week {week}
-        </AppText>
-        <AppText variant="hint" color={percent === 100 ? "done" : "muted"}>
-          {percent}% complete
-        </AppText>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+        <View className="max-w-full">
+          <AppText role="heading" variant="title">
+            Week {week}
+          </AppText>
+          <AppText variant="hint" color={percent === 100 ? "done" : "muted"}>
+            {percent}% complete
+          </AppText>
+        </View>
+        {percent === 100 && (
+          <Button label={`Repeat Week ${week}`} kind="tonal" onPress={reset.perform} />
+        )}
       </View>
-      {isAnyDone && (
-        <AppText variant="hint" className="-mt-1">
-          {REPEAT_ADVICE}
-        </AppText>
-      )}
       {workouts.map((workout) => (
-        <DayCard
-          key={workout.id}
-          workout={workout}
-          isUnderWay={workout.id === liveId}
-          onOpen={onOpen}
-        />
+        <DayCard key={workout.id} workout={workout} onOpen={onOpen} />
       ))}
-      {isAnyDone && (
+      {percent > 0 && (
         <AppText variant="hint">Long-press a completed day or week to reset it.</AppText>
       )}
       <TouchShield key={week} />

@@ -2,10 +2,10 @@ import {
   describeCompletion,
   describeMainBlock,
   formatDuration,
-  noteOn,
   PACE_ADVICE,
   type PlanWorkout,
   runningSeconds,
+  specialDayOf,
   totalSeconds,
   UNDER_WAY,
 } from "@couch-10k/plan";
@@ -36,7 +36,7 @@ function Status({ workout }: { workout: PlanWorkout }): ReactElement | null {
 
 /** What a beginner needs to know before Start. */
 export function WorkoutBrief({ workout }: { workout: PlanWorkout }): ReactElement {
-  const note = noteOn(workout);
+  const special = specialDayOf(workout);
   return (
     <>
       <View className="gap-1">
@@ -44,7 +44,7 @@ export function WorkoutBrief({ workout }: { workout: PlanWorkout }): ReactElemen
         <AppText variant="title">{describeMainBlock(workout)}</AppText>
         <AppText variant="hint">{PACE_ADVICE}</AppText>
       </View>
-      {note && <AppText>{note}</AppText>}
+      {special && <AppText>{`This is ${special.name}. ${special.advice}`}</AppText>}
       <SegmentedBar workout={workout} height={40} />
       <View className="flex-row flex-wrap justify-between gap-x-4">
         <Stat label="Total" value={formatDuration(totalSeconds(workout))} />

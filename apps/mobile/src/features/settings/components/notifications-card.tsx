@@ -6,7 +6,7 @@ import { Button } from "@/src/components/button";
 import { Card } from "@/src/components/card";
 import type { Permission } from "@/src/store/state";
 import { useTrainerState } from "@/src/store/trainer-context";
-import { useFailureToast } from "@/src/store/use-failure-toast";
+import { useOpener } from "@/src/store/use-opener";
 
 const STATUS: Record<Permission, string> = {
   granted: "Allowed. Cues reach you even if the app is closed.",
@@ -17,14 +17,13 @@ const STATUS: Record<Permission, string> = {
 
 export function NotificationsCard(): ReactElement {
   const permission = useTrainerState((state) => state.permission);
-  const showFailure = useFailureToast();
+  const open = useOpener("system settings", openSettings);
   if (Platform.OS === "web") {
     const hint =
       "A browser cannot schedule them. Keep this tab open, and the screen on, to hear the cues.";
     return <Card title="Notifications" hint={hint} />;
   }
 
-  const open = (): void => void openSettings().catch(showFailure("open system settings"));
   return (
     <Card title="Notifications" hint={permission ? STATUS[permission] : "Checking…"}>
       <Button label="Open system settings" kind="tonal" onPress={open} />

@@ -1,8 +1,10 @@
+import { describeContinue } from "@couch-10k/plan";
 import type { ReactElement } from "react";
 
 import { Button } from "@/src/components/button";
 import { Card } from "@/src/components/card";
 import { useAsk } from "@/src/components/dialog";
+import { FIRST_LAUNCH } from "@/src/store/state";
 import { useActions } from "@/src/store/trainer-context";
 
 export function ResetCard(): ReactElement {
@@ -11,7 +13,7 @@ export function ResetCard(): ReactElement {
   const askToReset = (): void =>
     ask({
       title: "Reset all progress?",
-      hint: "Every checkmark and any live workout are removed. This cannot be undone.",
+      hint: `Every checkmark and any live workout are removed, for good. ${describeContinue(FIRST_LAUNCH.progress)}`,
       mustType: "RESET",
       answers: [{ label: "Reset", onPress: resetAll }],
     });

@@ -3,11 +3,24 @@ import { View } from "react-native";
 
 import { Button } from "@/src/components/button";
 import { useAsk } from "@/src/components/dialog";
-import { Footer } from "@/src/components/screen";
 import { useActions } from "@/src/store/trainer-context";
 
-export function Controls({ isPaused }: { isPaused: boolean }): ReactElement {
-  const { pause, resume, resetTimer, discard, markComplete } = useActions();
+import { useScreenHeight } from "../use-screen-height";
+
+export function PauseButton({ isPaused }: { isPaused: boolean }): ReactElement {
+  const { pause, resume } = useActions();
+  return (
+    <Button
+      size={useScreenHeight() === "split" ? "large" : "huge"}
+      label={isPaused ? "Resume" : "Pause"}
+      icon={isPaused ? "play-arrow" : "pause"}
+      onPress={isPaused ? resume : pause}
+    />
+  );
+}
+
+export function ResetAndEnd(): ReactElement {
+  const { resetTimer, discard, markComplete } = useActions();
   const ask = useAsk();
 
   const askToReset = (): void =>
@@ -28,17 +41,9 @@ export function Controls({ isPaused }: { isPaused: boolean }): ReactElement {
     });
 
   return (
-    <Footer>
-      <Button
-        size="huge"
-        label={isPaused ? "Resume" : "Pause"}
-        icon={isPaused ? "play-arrow" : "pause"}
-        onPress={isPaused ? resume : pause}
-      />
-      <View className="flex-row flex-wrap gap-x-2">
-        <Button label="Reset" icon="replay" kind="text" onPress={askToReset} className="grow" />
-        <Button label="End" icon="stop" kind="text" onPress={askToEnd} className="grow" />
-      </View>
-    </Footer>
+    <View className="flex-row flex-wrap gap-x-2">
+      <Button label="Reset" icon="replay" kind="text" onPress={askToReset} className="grow" />
+      <Button label="End" icon="stop" kind="text" onPress={askToEnd} className="grow" />
+    </View>
   );
 }

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { Notice } from "@/src/components/notice";
 import { areTonesMissing, isVoiceMissing } from "@/src/store/state";
 import { useTrainerState } from "@/src/store/trainer-context";
-import { useFailureToast } from "@/src/store/use-failure-toast";
+import { useOpener } from "@/src/store/use-opener";
 
 import { areBackgroundCuesOff, wasStoppedBySystem } from "../cue-trouble";
 
@@ -13,7 +13,7 @@ export function CueBanners({ onOpenSettings }: { onOpenSettings: () => void }): 
   const lacksVoice = useTrainerState(isVoiceMissing);
   const wasStopped = useTrainerState(wasStoppedBySystem);
   const areOff = useTrainerState(areBackgroundCuesOff);
-  const showFailure = useFailureToast();
+  const openSystemSettings = useOpener("system settings", openSettings);
   return (
     <>
       {lacksTones && <Notice icon="volume-off" text="The last tone couldn't play." />}
@@ -27,7 +27,7 @@ export function CueBanners({ onOpenSettings }: { onOpenSettings: () => void }): 
         <Notice
           icon="battery-alert"
           text="Android stopped the cues. Allow background battery use."
-          onPress={() => void openSettings().catch(showFailure("open system settings"))}
+          onPress={openSystemSettings}
         />
       )}
       {areOff && (

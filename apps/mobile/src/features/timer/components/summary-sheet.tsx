@@ -22,6 +22,8 @@ import { UnsavedNotice } from "@/src/components/unsaved-notice";
 import { useActions, useTrainerState } from "@/src/store/trainer-context";
 
 const TITLE = "Workout complete";
+/** The app measures no distance, so the runner may still be going. */
+const EVENT_PRAISE = "What an achievement! If you are short of 10 km, finish at your own pace.";
 
 function SummarySheet(): ReactElement | null {
   const { closeSummary } = useActions();
@@ -48,9 +50,7 @@ function SummarySheet(): ReactElement | null {
           <AppText role="heading" variant="headline">
             {TITLE}
           </AppText>
-          <AppText color="muted">
-            {workout.isEvent ? "That was your 10K. Well done!" : workoutTitle(workout)}
-          </AppText>
+          <AppText color="muted">{workout.isEvent ? EVENT_PRAISE : workoutTitle(workout)}</AppText>
         </View>
         <View className="flex-row flex-wrap gap-x-6">
           <Stat label="Duration" value={formatDuration(spentSec)} />

@@ -28,7 +28,7 @@ interface WorkoutProgressProps {
 export function WorkoutProgress({ workout, currentIndex }: WorkoutProgressProps): ReactElement {
   const count = workout.intervals.length;
   return (
-    <View className="gap-0.5 px-4 pb-0.5 pt-2">
+    <View className="gap-0.5 px-4 pt-1.5">
       <View accessible role="img" aria-label={`Segment ${currentIndex + 1} of ${count}`}>
         <SegmentedBar workout={workout} height={28} currentIndex={currentIndex} />
       </View>
