@@ -14,6 +14,7 @@ function PolicyDialog(): ReactElement {
   const close = (): void => show(null);
   return (
     <Panel
+      isLong
       place="centre"
       onPressOutside={close}
       footer={<Button label="Close" kind="text" onPress={close} className="m-2 self-end" />}
