@@ -45,6 +45,8 @@ export function createService({ clock, attempt }: Edge, listener: KeepAliveListe
   /** A service whose channel is missing crashes the app. */
   const ensureChannel = async (): Promise<string> => (channelId ??= await createCardChannel());
   const endTasks = (): void => taskEnders.splice(0).forEach((end) => end());
+  /** One that begins during a stop comes of a late start, whose service must be stopped too. */
+  const hasTask = (): boolean => taskEnders.length > 0;
 
   async function display(card: LockScreenCard): Promise<boolean> {
     if (phase === "stopped") phase = "starting";
@@ -64,7 +66,7 @@ export function createService({ clock, attempt }: Edge, listener: KeepAliveListe
     phase = "stopping";
     endTasks();
     const { worked } = await attempt("stop the service", () => notifee.stopForegroundService());
-    if (worked) phase = "ended";
+    phase = worked && !hasTask() ? "ended" : "stopping";
     return worked;
   }
 
@@ -72,8 +74,7 @@ export function createService({ clock, attempt }: Edge, listener: KeepAliveListe
     endTasks();
     const { worked } = await attempt("remove the workout's card", removeCard);
     await clock.wait(STOPPING_MS);
-    // A task that began meanwhile belongs to the service that was stopped.
-    if (taskEnders.length > 0) phase = "stopping";
+    if (hasTask()) phase = "stopping";
     else if (worked || wanted) phase = "stopped";
     return phase !== "ended";
   }
