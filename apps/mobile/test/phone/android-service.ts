@@ -129,13 +129,16 @@ export class AndroidService {
 
   /** As with Restricted battery use. The card stays, and neither the library nor JS is told. */
   demote(): void {
-    const { system } = this;
-    const { leftForegroundAt } = system;
     this.setState("demoted");
-    system.soon(() => {
-      const hasBeenIdle = !system.isForeground && system.leftForegroundAt === leftForegroundAt;
-      if (hasBeenIdle && this.state === "demoted") this.stopBySystem();
-    }, IDLE_MS);
+    this.stopOnceIdle();
+  }
+
+  private stopOnceIdle(demotedAt = this.system.now()): void {
+    const { system } = this;
+    if (this.state !== "demoted") return;
+    const idleMs = system.now() - Math.max(system.leftForegroundAt, demotedAt);
+    if (!system.isForeground && idleMs >= IDLE_MS) this.stopBySystem();
+    else system.soon(() => this.stopOnceIdle(demotedAt), 1000);
   }
 
   /** What follows a demotion. */

@@ -47,6 +47,8 @@ test("a tone that a call cut has no tail in the pause after it, and Resume has i
   actions.resume();
   await phone.pass(10 * SECOND);
   expect(heardSince(330 * SECOND)).toEqual(["run", "Start running", "Run 1 of 8, 1 minute"]);
+  // The tone, and the quiet track.
+  expect(phone.bridge.count(/^play/, 331 * SECOND)).toBe(2);
 });
 
 test("a phone that falls asleep in a cue does not finish it in the next interval", async () => {
@@ -99,6 +101,18 @@ if (IS_ANDROID) {
       actions[name]();
     }
     expect(await callUntil(120)).toEqual(cue);
+  });
+
+  test("a remark that a short call swallowed is given up at its end, and the voice is not blamed", async () => {
+    const { state } = await launchAndStart("w05d3");
+    await phone.passUntil(15 * MINUTE - SECOND);
+    expect(await callUntil(15 * 60 + 1)).toEqual([]);
+    expect(phone.music.isUp).toBe(true);
+    await phone.pass(MINUTE);
+    expect([state.getState().voiceFailed, phone.bridge.count(/^speak/, 15 * MINUTE)]).toEqual([
+      false,
+      1,
+    ]);
   });
 
   test("a finish that a call hid is cued after it, and then all is let go", async () => {

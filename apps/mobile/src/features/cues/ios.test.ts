@@ -118,6 +118,18 @@ test("the loop never stops for a dip, and the session ends only after the last w
   expect([phone.speech.cutShort, phone.audio.isSessionActive]).toEqual([[], false]);
 });
 
+test("the session gets one change at a time, and the latest wish wins", async () => {
+  const { actions } = await runLockedUntil(6 * MINUTE - 2 * SECOND);
+  const since = phone.now();
+  phone.bridge.latencyMs = (name) => (name === "setAudioModeAsync" ? 2 * SECOND : 0);
+  await phone.pass(1500);
+  actions.discard();
+  await phone.pass(SECOND);
+  expect(phone.bridge.count(/^setAudioMode/, since)).toBe(1);
+  await phone.pass(5 * SECOND);
+  expect([phone.music.isUp, phone.audio.isSessionActive]).toEqual([true, false]);
+});
+
 test("a Resume while the session is being ended keeps it, with its words", async () => {
   const { actions } = await launchAndStart("w01d1");
   await phone.pass(MINUTE);

@@ -87,6 +87,9 @@ describe.each([
     expect(phone.noticed("tone", endedAt)).toEqual(isCuedAgain ? ["run"] : []);
     expect(phone.noticed("words", endedAt)).toHaveLength(isCuedAgain ? 2 : 0);
     expect(phone.audio.playing).toEqual(isCuedAgain ? ["heartbeat"] : []);
+    expect(
+      phone.audio.players.filter(({ volume }) => volume === 0.5).map(({ source }) => source),
+    ).toEqual([]);
   });
 
   test.each([

@@ -225,6 +225,16 @@ describe("an engine that is slow to wake", () => {
     expect(phone.noticed("words", dueSec * SECOND)).toEqual([]);
   });
 
+  test("is not taken for missing when the time that it was to tell goes stale", async () => {
+    const { state } = await runLockedUntil(439 * SECOND);
+    phone.speech.wakesAt = 445 * SECOND;
+    await phone.pass(2 * SECOND);
+    // As a timer that fires a moment early.
+    phone.moveClock(-5);
+    await phone.pass(5 * SECOND);
+    expect([state.getState().voiceFailed, phone.bridge.count(/^stopSpeaking/)]).toEqual([false, 1]);
+  });
+
   test("says nothing after End", async () => {
     const { actions } = await launchAndStart("w01d1");
     phone.speech.wakesAt = 1500;
@@ -233,6 +243,12 @@ describe("an engine that is slow to wake", () => {
     await phone.pass(10 * SECOND);
     expect(phone.noticed("words")).toEqual([]);
   });
+});
+
+test("in the pocket, where no notice shows, a dead voice is not tried between cues", async () => {
+  phone.speech.isDead = true;
+  const { state } = await runLockedUntil(4 * MINUTE);
+  expect([state.getState().voiceFailed, phone.bridge.count(/^speak/, MINUTE)]).toEqual([true, 0]);
 });
 
 test("no phrase of a cue is spoken after one that failed", async () => {
