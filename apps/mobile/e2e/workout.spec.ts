@@ -253,3 +253,22 @@ test("at 360×640, a runner finishes week 6, repeats it, and comes back after a 
     page.getByText("Welcome back. After a break, ease in with Week 4."),
   ).toBeInViewport();
 });
+
+test("words that a Pause cuts short are not logged as a failure", async ({ page }) => {
+  const failures = [];
+  page.on("console", (line) => line.text().includes("speak") && failures.push(line.text()));
+  await openFrozen(page);
+  await page.evaluate(() => {
+    // A browser reports an utterance that is cancelled as an error.
+    speechSynthesis.speak = (utterance) => {
+      window.heard.push({ what: utterance.text });
+      utterance.dispatchEvent(new Event("start"));
+      speechSynthesis.cancel = () => utterance.dispatchEvent(new Event("error"));
+    };
+  });
+  await startNextWorkout(page);
+  await page.clock.runFor(1000);
+  await press(page, "Pause");
+  await page.clock.runFor(1000);
+  expect([await heard(page), failures]).toEqual([["walk", "Start walking", "Paused"], []]);
+});

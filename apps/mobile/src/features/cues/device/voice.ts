@@ -12,34 +12,38 @@ const WAKE_DEADLINE_MS = 6000;
 /** Twice what the longest phrase takes, and soon enough for a stand-in to be still true. */
 const END_DEADLINE_MS = 8000;
 
+type State = "waiting" | "speaking" | "spoken" | "stopped" | "failed";
+
 interface Utterance {
-  state: "waiting" | "speaking" | "spoken" | "stopped" | "failed";
+  state: State;
+  /** Its first ending stands, since a browser reports a stop as an error. */
+  enter(state: State): void;
   /** Answers once it has left this state. Rejects if it has failed. */
-  leaves(state: "waiting" | "speaking"): Promise<void>;
+  leaves(state: State): Promise<void>;
 }
+
+const isInEngine = ({ state }: Utterance): boolean => state === "waiting" || state === "speaking";
 
 function utter(phrase: string, volume: number): Utterance {
   let onChange = (): void => {};
   const utterance: Utterance = {
     state: "waiting",
+    enter(state) {
+      if (isInEngine(utterance)) utterance.state = state;
+      onChange();
+    },
     async leaves(state) {
       if (utterance.state === state) await new Promise<void>((resolve) => (onChange = resolve));
       if (utterance.state === "failed") throw new Error("The speech engine reported an error.");
     },
   };
-
-  function enter(state: Utterance["state"]): void {
-    utterance.state = state;
-    onChange();
-  }
-
   Speech.speak(phrase, {
     language: LANGUAGE,
     volume,
-    onStart: () => enter("speaking"),
-    onDone: () => enter("spoken"),
-    onStopped: () => enter("stopped"),
-    onError: () => enter("failed"),
+    onStart: () => utterance.enter("speaking"),
+    onDone: () => utterance.enter("spoken"),
+    onStopped: () => utterance.enter("stopped"),
+    onError: () => utterance.enter("failed"),
   });
   return utterance;
 }
@@ -48,27 +52,26 @@ export function createVoice({ attempt, clock }: Edge): Pick<CueOutputs, "speak" 
   let current: Utterance | null = null;
 
   function stopWords(): void {
-    const isInEngine = current?.state === "waiting" || current?.state === "speaking";
-    current = null;
-    if (isInEngine) void attempt("stop the voice", Speech.stop);
+    if (!current || !isInEngine(current)) return;
+    current.enter("stopped");
+    void attempt("stop the voice", Speech.stop);
   }
 
   async function follow(utterance: Utterance, options: SpeechOptions): Promise<SpeechOutcome> {
-    const isStill = (state: Utterance["state"]): boolean =>
-      utterance === current && utterance.state === state;
+    const is = (state: State): boolean => utterance.state === state;
 
     await attempt("speak at once", () => utterance.leaves("waiting"));
     const leftMs = options.trueUntil - clock.now();
-    if (isStill("waiting") && leftMs > 0) {
+    if (is("waiting") && leftMs > 0) {
       options.onSlow?.();
       await attempt("speak", () => utterance.leaves("waiting"), leftMs);
-      if (isStill("waiting") && leftMs >= WAKE_DEADLINE_MS) return "no voice";
+      if (is("waiting") && leftMs >= WAKE_DEADLINE_MS) return "no voice";
     }
-    if (isStill("speaking")) {
+    if (is("speaking")) {
       await attempt("finish speaking", () => utterance.leaves("speaking"), END_DEADLINE_MS);
     }
-    if (isStill("failed")) return "no voice";
-    return utterance.state === "spoken" ? "spoken" : "unheard";
+    if (is("failed")) return "no voice";
+    return is("spoken") ? "spoken" : "unheard";
   }
 
   async function speak(phrase: string, options: SpeechOptions): Promise<SpeechOutcome> {
