@@ -10,7 +10,7 @@ import {
 
 import type { Move, MoveKind } from "@/src/store/events";
 
-import type { Stretch } from "./stretch";
+import { lastBoundaryPassed, type Stretch } from "./stretch";
 
 /** A tone this near to its notification's is heard as the same cue. */
 const SAME_MOMENT_MS = 500;
@@ -24,15 +24,15 @@ export interface Look {
   readonly withdrawnMs: number | null;
 }
 
-function dueBoundary({ workout, boundaries }: Stretch, look: Look): Cue[] {
+function dueBoundary(stretch: Stretch, look: Look): Cue[] {
   // Only the last one passed, since the intervals of any before it are over.
-  const boundary = boundaries.filter(({ atMs }) => atMs <= look.toMs).at(-1);
+  const boundary = lastBoundaryPassed(stretch, look.toMs);
   if (!boundary || boundary.atMs <= look.fromMs) return [];
   const lateMs = look.toMs - boundary.atMs;
   const hadNoNotification = look.wasInFront || boundary.atMs === look.withdrawnMs;
   if (!hadNoNotification && lateMs > SAME_MOMENT_MS) return [];
   if (lateMs <= STALE_AFTER_MS || boundary.signal === "finish") return [boundary];
-  return [{ ...intervalCue(workout, look.toMs), atMs: boundary.atMs }];
+  return [{ ...intervalCue(stretch.workout, look.toMs), atMs: boundary.atMs }];
 }
 
 /** What the app is to give now. A boundary that passed while it slept was its notification's. */

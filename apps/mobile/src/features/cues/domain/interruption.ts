@@ -1,8 +1,8 @@
-import { type Boundary, finishCue, intervalAt, intervalCue } from "@couch-10k/timer";
+import { type Boundary, intervalCue } from "@couch-10k/timer";
 
 import type { Clock } from "@/src/lib/clock";
 
-import type { Stretch } from "./stretch";
+import { lastBoundaryPassed, type Stretch } from "./stretch";
 
 /** A cue takes about this long to say which interval it is. */
 const CUE_TAKES_MS = 3000;
@@ -30,14 +30,14 @@ export function createInterruption(clock: Clock): Interruption {
       movedAt = clock.now();
       if (!stretch) beganAt = Infinity;
     },
-    end({ workout, zeroAt }) {
+    end(stretch) {
       const hiddenFrom = beganAt - CUE_TAKES_MS;
       beganAt = Infinity;
-      const elapsedMs = clock.now() - zeroAt;
-      const finish = finishCue(workout);
-      if (elapsedMs >= finish.atMs) return zeroAt + finish.atMs >= hiddenFrom ? finish : null;
-      const boundaryAt = zeroAt + intervalAt(workout, elapsedMs / 1000).startSec * 1000;
-      return Math.max(boundaryAt, movedAt) >= hiddenFrom ? intervalCue(workout, elapsedMs) : null;
+      const elapsedMs = clock.now() - stretch.zeroAt;
+      const boundary = lastBoundaryPassed(stretch, elapsedMs);
+      const changedAt = Math.max(stretch.zeroAt + (boundary?.atMs ?? 0), movedAt);
+      if (changedAt < hiddenFrom) return null;
+      return boundary?.signal === "finish" ? boundary : intervalCue(stretch.workout, elapsedMs);
     },
   };
 }

@@ -29,9 +29,12 @@ const STEP_ASIDE_MS = 2000;
 /** Android takes half of this to lower the music. It also wakes idle Bluetooth earbuds. */
 const DIP_AHEAD_MS = 1000;
 
+export const lastBoundaryPassed = (stretch: Stretch, elapsedMs: number): Boundary | undefined =>
+  stretch.boundaries.filter(({ atMs }) => atMs <= elapsedMs).at(-1);
+
 /** The last boundary that has passed, or is about to. */
 export const latestBoundary = (stretch: Stretch, elapsedMs: number): Boundary | undefined =>
-  stretch.boundaries.filter(({ atMs }) => atMs - STEP_ASIDE_MS <= elapsedMs).at(-1);
+  lastBoundaryPassed(stretch, elapsedMs + STEP_ASIDE_MS);
 
 /** The cues that are near enough for the music to dip. */
 export const imminentCues = ({ cues }: Stretch, elapsedMs: number): Cue[] =>
