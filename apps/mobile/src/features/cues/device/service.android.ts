@@ -79,7 +79,10 @@ export function createService({ clock, attempt }: Edge, listener: KeepAliveListe
     return phase !== "ended";
   }
 
-  /** Android allows a start only in front, and to stop no service the library starts one. */
+  /**
+   * Android allows a start only in front. So a service that may not be running is stopped only
+   * there too, since the library would start one to stop it (ForegroundService.java:173).
+   */
   function nextStep(card: LockScreenCard | null): Step | null {
     if (phase === "ended") return clearAway;
     if (phase === "running") {
@@ -127,7 +130,8 @@ export function createService({ clock, attempt }: Edge, listener: KeepAliveListe
   });
   watchForeground((isForeground) => {
     if (!isForeground) return;
-    // Android demotes a restricted app's service unheard, and lifting the restriction does not undo it.
+    // Android demotes a restricted app's service unheard (ActiveServices.java,
+    // stopAllForegroundServicesLocked), and lifting the restriction does not undo that.
     if (wasStoppedBySystem && phase === "running") phase = "stopping";
     // Notifications may have been allowed meanwhile.
     redraw();

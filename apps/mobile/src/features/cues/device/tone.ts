@@ -53,7 +53,7 @@ export function createTone(audio: SharedAudio, source: number): Tone {
     }
     const hasStopped = !playing && currentTime > 0;
     if (state.name === "sounding" && hasStopped) void rewind();
-    // After a call the system restarts the tone that it cut.
+    // After a call iOS restarts the tone that it cut (AudioModule.swift:678).
     else if (state.name !== "sounding" && playing) spoil();
   }
 
